@@ -1,0 +1,12 @@
+import { PHOTO_VARIANTS } from '../constants/photoVariants';
+import type { StoredFile } from '../types/file';
+import type { PhotoVariant } from '../types/photo';
+
+/** Returns the file that holds one variant of the photo named `fileName`. */
+export function getPhotoFile(fileName: string, variant: PhotoVariant): StoredFile {
+  return { directory: 'photos', name: `${fileName}.${variant}.jpg` };
+}
+
+export function listPhotoFiles(fileName: string): StoredFile[] {
+  return PHOTO_VARIANTS.map((variant) => getPhotoFile(fileName, variant));
+}

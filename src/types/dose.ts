@@ -1,0 +1,7 @@
+import type { ZonedTime } from './time';
+
+export interface DoseLog {
+  id: number;
+  givenAt: ZonedTime;
+  note: string;
+}

@@ -1,0 +1,26 @@
+export type DressingUnit = 'sheet' | 'roll' | 'tube' | 'piece';
+
+export interface DressingType {
+  id: number;
+  name: string;
+  size: string;
+  unit: DressingUnit;
+  stock: number;
+  lowStockAt: number;
+  unitsPerBox: number;
+  isArchived: boolean;
+}
+
+/** How many of one dressing type a record used, with the type's current name. */
+export interface DressingUse extends Pick<DressingType, 'name' | 'size' | 'unit'> {
+  dressingTypeId: number;
+  count: number;
+  /** The amount that deleting the record returns to stock. */
+  returnableCount: number;
+}
+
+/** A save that asked for more of a type than its stock held. */
+export interface StockShortage extends Pick<DressingType, 'name' | 'size' | 'unit'> {
+  dressingTypeId: number;
+  missingCount: number;
+}
