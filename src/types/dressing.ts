@@ -24,3 +24,25 @@ export interface StockShortage extends Pick<DressingType, 'name' | 'size' | 'uni
   dressingTypeId: number;
   missingCount: number;
 }
+
+/** A type's stock, and the number of times that it has been recounted. */
+export interface StockLevel {
+  stock: number;
+  recountRevision: number;
+}
+
+/** A use with its effect on stock. */
+export interface UseDeduction {
+  count: number;
+  /** The amount really taken from stock: less than `count` after a shortage. */
+  deductedCount: number;
+  /** The type's `recountRevision` when the use was first saved. */
+  recountRevision: number;
+}
+
+export interface StoredDressingUse extends UseDeduction {
+  dressingTypeId: number;
+}
+
+/** Validated values for a new or edited type. */
+export type DressingTypeInput = Omit<DressingType, 'id' | 'isArchived'>;

@@ -1,0 +1,102 @@
+import { PHOTO_VARIANTS } from '../../src/constants/photoVariants';
+import {
+  insertDressingType,
+  readDressingStock,
+  updateDressingArchived,
+} from '../../src/database/dressingTypes';
+import { getPhotoFile } from '../../src/domain/photoFiles';
+import { resolveWallTime, toZonedTime } from '../../src/domain/time';
+import type { AppDependencies } from '../../src/services/dependencies';
+import { saveRecord } from '../../src/services/saveRecord';
+import type { DressingType } from '../../src/types/dressing';
+import type { PhotoInput } from '../../src/types/photo';
+import type { RecordInput } from '../../src/types/record';
+import type { LocalDate, ZonedTime } from '../../src/types/time';
+
+/** Returns the instant at which the clock's time zone shows `time` (`HH:mm`) on `localDate`. */
+export function buildZonedTime(
+  { clock }: AppDependencies,
+  localDate: LocalDate,
+  time = '09:00',
+): ZonedTime {
+  const [hour = 0, minute = 0] = time.split(':').map(Number);
+  return resolveWallTime({ localDate, minuteOfDay: hour * 60 + minute }, clock);
+}
+
+/** Defaults to the left hand with pain 2, at the clock's current time. */
+export function buildRecordInput(
+  { clock }: AppDependencies,
+  overrides: Partial<RecordInput> = {},
+): RecordInput {
+  return {
+    recordedAt: toZonedTime(clock.getCurrentTime(), clock),
+    bodySites: ['left_hand'],
+    painLevel: 2,
+    itchLevel: null,
+    skinConditions: [],
+    note: '',
+    photos: [],
+    dressingUses: [],
+    ...overrides,
+  };
+}
+
+/** Saves a new record and returns its id. */
+export async function addRecord(
+  dependencies: AppDependencies,
+  overrides: Partial<RecordInput> = {},
+): Promise<number> {
+  const input = buildRecordInput(dependencies, overrides);
+  const { recordId } = await saveRecord(dependencies, { recordId: null, input });
+  return recordId;
+}
+
+/** Writes a photo's three files, as an import does. They have the stated sizes but no image. */
+export async function addPhoto(
+  { fileStore, idGenerator }: AppDependencies,
+  overrides: Partial<PhotoInput> = {},
+): Promise<PhotoInput> {
+  const photo: PhotoInput = {
+    fileName: idGenerator.generateId(),
+    width: 2048,
+    height: 1536,
+    bytes: { full: 400, standard: 100, strong: 30 },
+    exifTakenAt: null,
+    bodySite: null,
+    isSensitive: false,
+    ...overrides,
+  };
+  for (const variant of PHOTO_VARIANTS) {
+    const file = getPhotoFile(photo.fileName, variant);
+    await fileStore.writeBytes(file, new Uint8Array(photo.bytes[variant]));
+  }
+  return photo;
+}
+
+/** Stores a type, by default `ガーゼ` with no size and a stock of 10, and returns its id. */
+export function addDressingType(
+  { database }: AppDependencies,
+  { isArchived = false, ...overrides }: Partial<Omit<DressingType, 'id'>> = {},
+): Promise<number> {
+  return database.write(async (sql) => {
+    const id = await insertDressingType(sql, {
+      name: 'ガーゼ',
+      size: '',
+      unit: 'sheet',
+      stock: 10,
+      lowStockAt: 0,
+      unitsPerBox: 10,
+      ...overrides,
+    });
+    await updateDressingArchived(sql, id, isArchived);
+    return id;
+  });
+}
+
+export async function readStock(
+  { database }: AppDependencies,
+  dressingTypeId: number,
+): Promise<number> {
+  const { stock } = await database.read((sql) => readDressingStock(sql, dressingTypeId));
+  return stock;
+}
