@@ -1,5 +1,12 @@
 import type { SqlExecutor } from '../device/sqlite';
-import type { DressingType, DressingTypeInput, DressingUnit, StockLevel } from '../types/dressing';
+import type {
+  DressingType,
+  DressingTypeInput,
+  DressingUnit,
+  DressingUsage,
+  StockLevel,
+} from '../types/dressing';
+import type { Period } from '../types/time';
 
 interface DressingTypeRow {
   id: number;
@@ -32,6 +39,30 @@ export async function readDressingTypes(sql: SqlExecutor): Promise<DressingType[
   return rows.map(toDressingType);
 }
 
+/** Like `readDressingTypes`, with each type's totals for the two periods and its first use. */
+export async function readDressingTypesWithUsage(
+  sql: SqlExecutor,
+  week: Period,
+  month: Period,
+): Promise<(DressingType & DressingUsage)[]> {
+  const rows = await sql.getAll<DressingTypeRow & DressingUsage>(
+    `SELECT *,
+       (SELECT coalesce(sum(count), 0) FROM dressing_uses
+        WHERE dressing_type_id = types.id AND local_date BETWEEN ? AND ?) AS weekCount,
+       (SELECT coalesce(sum(count), 0) FROM dressing_uses
+        WHERE dressing_type_id = types.id AND local_date BETWEEN ? AND ?) AS monthCount,
+       (SELECT min(local_date) FROM dressing_uses WHERE dressing_type_id = types.id) AS firstUseDate
+     FROM dressing_types AS types ORDER BY id`,
+    [week.startDate, week.endDate, month.startDate, month.endDate],
+  );
+  return rows.map((row) => ({
+    ...toDressingType(row),
+    weekCount: row.weekCount,
+    monthCount: row.monthCount,
+    firstUseDate: row.firstUseDate,
+  }));
+}
+
 /** Rejects if the type does not exist. */
 export async function readDressingStock(
   sql: SqlExecutor,
@@ -57,8 +88,33 @@ export async function insertDressingType(
   return lastInsertRowId;
 }
 
+/** Leaves the stock alone, which a record may have changed since `input` was read. */
+export async function updateDressingDetails(
+  sql: SqlExecutor,
+  id: number,
+  input: Omit<DressingTypeInput, 'stock'>,
+): Promise<void> {
+  await sql.run(
+    `UPDATE dressing_types SET name = ?, size = ?, unit = ?, low_stock_at = ?, units_per_box = ?
+     WHERE id = ?`,
+    [input.name, input.size, input.unit, input.lowStockAt, input.unitsPerBox, id],
+  );
+}
+
 export async function updateStock(sql: SqlExecutor, id: number, stock: number): Promise<void> {
   await sql.run('UPDATE dressing_types SET stock = ? WHERE id = ?', [stock, id]);
+}
+
+/** Sets the stock and detaches every earlier use from it. */
+export async function updateRecountedStock(
+  sql: SqlExecutor,
+  id: number,
+  stock: number,
+): Promise<void> {
+  await sql.run(
+    'UPDATE dressing_types SET stock = ?, recount_revision = recount_revision + 1 WHERE id = ?',
+    [stock, id],
+  );
 }
 
 export async function updateDressingArchived(
@@ -67,4 +123,8 @@ export async function updateDressingArchived(
   isArchived: boolean,
 ): Promise<void> {
   await sql.run('UPDATE dressing_types SET is_archived = ? WHERE id = ?', [Number(isArchived), id]);
+}
+
+export async function deleteDressingType(sql: SqlExecutor, id: number): Promise<void> {
+  await sql.run('DELETE FROM dressing_types WHERE id = ?', [id]);
 }

@@ -30,3 +30,10 @@ export async function insertDressingUses(
     );
   }
 }
+
+export async function hasDressingUses(sql: SqlExecutor, dressingTypeId: number): Promise<boolean> {
+  const row = await sql.getFirst('SELECT 1 FROM dressing_uses WHERE dressing_type_id = ? LIMIT 1', [
+    dressingTypeId,
+  ]);
+  return row !== null;
+}

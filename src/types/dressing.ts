@@ -1,3 +1,5 @@
+import type { LocalDate } from './time';
+
 export type DressingUnit = 'sheet' | 'roll' | 'tube' | 'piece';
 
 export interface DressingType {
@@ -46,3 +48,18 @@ export interface StoredDressingUse extends UseDeduction {
 
 /** Validated values for a new or edited type. */
 export type DressingTypeInput = Omit<DressingType, 'id' | 'isArchived'>;
+
+export interface DressingUsage {
+  /** Totals of the last 7 and 30 days, today included. */
+  weekCount: number;
+  monthCount: number;
+  /** Null if no record uses the type. */
+  firstUseDate: LocalDate | null;
+}
+
+/** A type with its usage and forecast, as the Dressings screen shows it. */
+export interface DressingStatus extends DressingType, DressingUsage {
+  /** Null while there is too little usage to forecast from. */
+  daysRemaining: number | null;
+  isLow: boolean;
+}
