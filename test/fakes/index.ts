@@ -1,0 +1,2 @@
+export { createFakeDependencies, type FakeDependencies } from './dependencies';
+export { createFakeDevice, type FakeDevice } from './device';
