@@ -35,8 +35,6 @@ export const common = {
     withWeekday: '{{date}}（{{weekday}}）',
   },
   dateSteps: {
-    previousYear: '前の年',
-    nextYear: '次の年',
     previousMonth: '前の月',
     nextMonth: '次の月',
     previousWeek: '前の週',

@@ -1,0 +1,58 @@
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+import * as v from 'valibot';
+
+import { t } from '../i18n';
+import { showDialog, showError } from './dialog';
+
+/** Goes back, or to Home if the screen was opened by a link and has no history. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Returns the route's parameters parsed by `schema`, or null if they are invalid. */
+export function useRouteParameters<Schema extends v.GenericSchema>(
+  schema: Schema,
+): v.InferOutput<Schema> | null {
+  const result = v.safeParse(schema, useLocalSearchParams());
+  return result.success ? result.output : null;
+}
+
+async function confirmDiscard(): Promise<boolean> {
+  const actionId = await showDialog({
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    actions: [{ id: 'discard', label: t('common.discard.confirm'), variant: 'danger' }],
+    dismissLabel: t('common.discard.keepEditing'),
+  });
+  return actionId === 'discard';
+}
+
+/**
+ * Calls `confirmLeave` before 戻る, Android's back button or the iOS swipe removes a screen that
+ * `hasChanges`. Returns a function that leaves without asking, for use after a save.
+ */
+export function useLeaveGuard(
+  hasChanges: boolean,
+  confirmLeave: () => Promise<boolean> = confirmDiscard,
+): (navigate?: () => void) => void {
+  const navigation = useNavigation();
+  const isLeaveAllowedRef = useRef(false);
+
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    if (isLeaveAllowedRef.current) {
+      navigation.dispatch(action);
+      return;
+    }
+    confirmLeave().then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(action);
+    }, showError);
+  });
+
+  return (navigate = navigateBack) => {
+    isLeaveAllowedRef.current = true;
+    navigate();
+  };
+}
