@@ -4,13 +4,14 @@ import {
   readDressingStock,
   updateDressingArchived,
 } from '../../src/database/dressingTypes';
+import { readRecord } from '../../src/database/records';
 import { getPhotoFile } from '../../src/domain/photoFiles';
 import { resolveWallTime, toZonedTime } from '../../src/domain/time';
 import type { AppDependencies } from '../../src/services/dependencies';
-import { saveRecord } from '../../src/services/saveRecord';
+import { saveRecord, type SaveRecordResult } from '../../src/services/saveRecord';
 import type { DressingType } from '../../src/types/dressing';
 import type { PhotoInput } from '../../src/types/photo';
-import type { RecordInput } from '../../src/types/record';
+import type { CareRecord, RecordInput } from '../../src/types/record';
 import type { LocalDate, ZonedTime } from '../../src/types/time';
 
 /** Returns the instant at which the clock's time zone shows `time` (`HH:mm`) on `localDate`. */
@@ -49,6 +50,25 @@ export async function addRecord(
   const input = buildRecordInput(dependencies, overrides);
   const { recordId } = await saveRecord(dependencies, { recordId: null, input });
   return recordId;
+}
+
+export async function readStoredRecord(
+  { database }: AppDependencies,
+  recordId: number,
+): Promise<CareRecord> {
+  const record = await database.read((sql) => readRecord(sql, recordId));
+  if (!record) throw new Error(`No record has recordId ${recordId}`);
+  return record;
+}
+
+/** Saves a stored record again with `changes` applied. */
+export async function changeRecord(
+  dependencies: AppDependencies,
+  recordId: number,
+  changes: Partial<RecordInput>,
+): Promise<SaveRecordResult> {
+  const record = await readStoredRecord(dependencies, recordId);
+  return saveRecord(dependencies, { recordId, input: { ...record, ...changes } });
 }
 
 /** Writes a photo's three files, as an import does. They have the stated sizes but no image. */
@@ -99,4 +119,17 @@ export async function readStock(
 ): Promise<number> {
   const { stock } = await database.read((sql) => readDressingStock(sql, dressingTypeId));
   return stock;
+}
+
+/** Saves a record that uses `count` of one type, now or on `localDate`, and returns its id. */
+export function addDressingUse(
+  dependencies: AppDependencies,
+  dressingTypeId: number,
+  count: number,
+  localDate?: LocalDate,
+): Promise<number> {
+  return addRecord(dependencies, {
+    ...(localDate && { recordedAt: buildZonedTime(dependencies, localDate) }),
+    dressingUses: [{ dressingTypeId, count }],
+  });
 }
