@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BODY_SITE_GROUPS, BODY_SITES_BY_GROUP } from '../../constants/bodySites';
+import type { BodySite, BodySiteGroup } from '../../types/bodySite';
+import { Chip } from '../ui/Chip';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { WrapRow } from '../ui/WrapRow';
+
+interface BodySiteChipsProps {
+  selectedSites: readonly BodySite[];
+  onSitePress: (site: BodySite) => void;
+}
+
+function findGroup(site: BodySite | undefined): BodySiteGroup {
+  return (
+    BODY_SITE_GROUPS.find((group) => site && BODY_SITES_BY_GROUP[group].includes(site)) ?? 'arms'
+  );
+}
+
+/** A labelled chip for every site, one group at a time, starting with the first selected site's. */
+export function BodySiteChips({ selectedSites, onSitePress }: BodySiteChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const [group, setGroup] = useState(() => findGroup(selectedSites[0]));
+  return (
+    <>
+      <SegmentedControl
+        options={BODY_SITE_GROUPS.map((value) => ({ value, label: t(`body.groups.${value}`) }))}
+        value={group}
+        onChange={setGroup}
+      />
+      <WrapRow>
+        {BODY_SITES_BY_GROUP[group].map((site) => (
+          <Chip
+            key={site}
+            label={t(`body.sites.${site}`)}
+            isSelected={selectedSites.includes(site)}
+            onPress={() => onSitePress(site)}
+            style={styles.chip}
+          />
+        ))}
+      </WrapRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, minWidth: '30%', paddingHorizontal: 6 },
+});
