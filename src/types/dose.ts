@@ -5,3 +5,5 @@ export interface DoseLog {
   givenAt: ZonedTime;
   note: string;
 }
+
+export type DoseInput = Omit<DoseLog, 'id'>;

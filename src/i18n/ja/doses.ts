@@ -1,1 +1,27 @@
-export const doses = {} as const;
+export const doses = {
+  log: '投与を記録',
+  previous: '前回：{{time}}',
+  firstTime: '押すと、いまの時刻で記録します',
+  logged: '投与を記録しました',
+  undone: '投与の記録を取り消しました',
+  rowTitle: '{{time}}の投与',
+  duplicate: {
+    title: 'もう一度、投与を記録しますか？',
+    message: '1分以内に、すでに投与を記録しています。',
+    confirm: '記録する',
+  },
+  form: {
+    addTitle: '投与を追加',
+    editTitle: '投与の記録',
+    givenAt: '投与した日時',
+    changeTime: '日時を変える',
+    note: 'メモ',
+    noteHint: '任意・{{limit}}文字まで',
+    notePlaceholder: '使った部位や、気づいたことなど',
+    saved: '投与を保存しました',
+    deleteTitle: 'この投与の記録を削除しますか？',
+    deleteMessage: '{{time}}の投与を削除します。元には戻せません。',
+    deleted: '投与の記録を削除しました',
+    notFound: '投与の記録が見つかりません',
+  },
+} as const;

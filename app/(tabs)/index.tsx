@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { HeroScrollView } from '../../src/components/home/HeroScrollView';
+import { HomeHeader } from '../../src/components/home/HomeHeader';
+import { LogDoseCard } from '../../src/components/home/LogDoseCard';
+import { NewRecordCard } from '../../src/components/home/NewRecordCard';
+import { Screen } from '../../src/components/ui/Screen';
+import { useSettings } from '../../src/state/settings';
+
+/** Today at a glance, with the two daily actions first. */
+export default function HomeScreen(): ReactElement {
+  const { partnerProductUser } = useSettings();
+  return (
+    <Screen isTab>
+      <HeroScrollView header={<HomeHeader />}>
+        <NewRecordCard />
+        {partnerProductUser && <LogDoseCard />}
+      </HeroScrollView>
+    </Screen>
+  );
+}
