@@ -7,7 +7,7 @@ import {
   MAX_TYPED_QUANTITY,
 } from '../constants/limits';
 import { t } from '../i18n';
-import type { DressingType } from '../types/dressing';
+import type { DressingType, DressingTypeInput, DressingUnit } from '../types/dressing';
 import { formatDressingName } from './labels';
 import {
   createIntegerSchema,
@@ -16,24 +16,37 @@ import {
   normalizeTypedText,
 } from './validation';
 
-const StockSchema = createIntegerSchema(t('dressings.fields.stock'), 0, MAX_TYPED_QUANTITY);
+export interface DressingFormValues {
+  name: string;
+  size: string;
+  unit: DressingUnit;
+  stock: string;
+  unitsPerBox: string;
+  lowStockAt: string;
+}
 
-export const DressingFormSchema = v.object({
-  name: createNameSchema(t('dressings.fields.name'), MAX_DRESSING_NAME_LENGTH),
-  size: v.pipe(
-    v.string(),
-    v.trim(),
-    createTextSchema(t('dressings.fields.size'), MAX_DRESSING_SIZE_LENGTH),
-  ),
-  unit: v.picklist(DRESSING_UNITS),
-  stock: StockSchema,
-  unitsPerBox: createIntegerSchema(t('dressings.fields.unitsPerBox'), 1, MAX_TYPED_QUANTITY),
-  lowStockAt: createIntegerSchema(t('dressings.fields.lowStockAt'), 0, MAX_TYPED_QUANTITY),
+export const RecountFormSchema = v.object({
+  stock: createIntegerSchema(t('dressings.fields.stock'), 0, MAX_TYPED_QUANTITY),
 });
 
-export const RecountFormSchema = v.object({ stock: StockSchema });
-
-export type DressingFormValues = v.InferInput<typeof DressingFormSchema>;
+/** Added boxes can take `initialStock` past the typed limit, which must not block an edit. */
+export function createDressingFormSchema(
+  initialStock: number,
+): v.GenericSchema<DressingFormValues, DressingTypeInput> {
+  const maxStock = Math.max(MAX_TYPED_QUANTITY, initialStock);
+  return v.object({
+    name: createNameSchema(t('dressings.fields.name'), MAX_DRESSING_NAME_LENGTH),
+    size: v.pipe(
+      v.string(),
+      v.trim(),
+      createTextSchema(t('dressings.fields.size'), MAX_DRESSING_SIZE_LENGTH),
+    ),
+    unit: v.picklist(DRESSING_UNITS),
+    stock: createIntegerSchema(t('dressings.fields.stock'), 0, maxStock),
+    unitsPerBox: createIntegerSchema(t('dressings.fields.unitsPerBox'), 1, MAX_TYPED_QUANTITY),
+    lowStockAt: createIntegerSchema(t('dressings.fields.lowStockAt'), 0, MAX_TYPED_QUANTITY),
+  });
+}
 
 /** Returns the text that the form's fields start with. `type` is null for a new type. */
 export function createDressingFormValues(type: DressingType | null): DressingFormValues {

@@ -9,7 +9,7 @@ import {
 } from '../database/dressingTypes';
 import { hasDressingUses } from '../database/dressingUses';
 import { hasActiveDuplicate } from '../domain/dressingForm';
-import type { DressingTypeInput } from '../types/dressing';
+import type { DressingTypeInput, EditableDressingType } from '../types/dressing';
 import type { AppDependencies } from './dependencies';
 
 /** `duplicate` means that an active type has the same name and size, and nothing was written. */
@@ -20,6 +20,16 @@ interface DressingTypeEdit {
   input: DressingTypeInput;
   /** The stock that the form showed when it opened. */
   initialStock: number;
+}
+
+export function findDressingType(
+  { database }: AppDependencies,
+  id: number,
+): Promise<EditableDressingType | null> {
+  return database.read(async (sql) => {
+    const type = (await readDressingTypes(sql)).find((candidate) => candidate.id === id);
+    return type ? { ...type, isUsed: await hasDressingUses(sql, id) } : null;
+  });
 }
 
 export function createDressingType(

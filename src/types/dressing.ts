@@ -63,3 +63,8 @@ export interface DressingStatus extends DressingType, DressingUsage {
   daysRemaining: number | null;
   isLow: boolean;
 }
+
+export interface EditableDressingType extends DressingType {
+  /** True if a record uses the type, so that removing it archives it. */
+  isUsed: boolean;
+}

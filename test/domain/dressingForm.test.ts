@@ -1,13 +1,13 @@
 import {
   createDressingFormValues,
-  DressingFormSchema,
+  createDressingFormSchema,
   type DressingFormValues,
 } from '../../src/domain/dressingForm';
 import { parseForm } from '../../src/domain/validation';
 
-function parseValues(overrides: Partial<DressingFormValues>) {
+function parseValues(overrides: Partial<DressingFormValues>, initialStock = 0) {
   const values = { ...createDressingFormValues(null), name: 'ガーゼ', stock: '10', ...overrides };
-  return parseForm(DressingFormSchema, values);
+  return parseForm(createDressingFormSchema(initialStock), values);
 }
 
 it('needs only a name and a stock', () => {
@@ -30,6 +30,10 @@ it.each(['', '1.5', '-3', '12枚', '10000'])('refuses the stock "%s"', (stock) =
     isValid: false,
     messages: { stock: '在庫は0から9,999までの整数を、数字だけで入力してください。' },
   });
+});
+
+it('accepts an unchanged stock above the typed limit', () => {
+  expect(parseValues({ stock: '10009' }, 10_009).isValid).toBe(true);
 });
 
 it('refuses an empty box', () => {

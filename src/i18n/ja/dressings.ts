@@ -1,4 +1,43 @@
 export const dressings = {
+  title: '被覆材の在庫',
+  add: '被覆材を追加',
+  empty: {
+    title: '被覆材を登録しましょう',
+    message: '使った数を記録すると在庫が減り、\n少なくなったらホームでお知らせします。',
+  },
+  weekUsage: '7日間の使用',
+  monthUsage: '30日間の使用',
+  outOfStock: '在庫なし',
+  low: '残りわずか',
+  daysRemaining: 'あと約{{days}}日',
+  underOneDay: 'あと1日未満',
+  boxAndThreshold: '1箱 {{box}}　補充の目安 {{threshold}}',
+  forecastNote:
+    '残りの日数は、最近30日間の使い方から計算しためやすです。使い始めて7日たつと表示されます。',
+  addBox: '1箱追加',
+  boxAdded: '在庫に{{amount}}追加しました',
+  recount: {
+    open: '数え直す',
+    title: 'いま手元にいくつありますか？',
+    currentStock: 'アプリでは{{amount}}',
+    note: '使用の合計はそのままです。これまでの記録を編集・削除しても、在庫は変わらなくなります。',
+    saved: '在庫を{{amount}}にしました',
+  },
+  archive: {
+    title: '使わなくなった被覆材',
+    stock: '在庫 {{amount}}',
+    restore: 'また使う',
+    restored: '在庫の一覧に戻しました',
+    duplicateTitle: '同じ被覆材がすでにあります',
+    duplicate:
+      '同じ名前とサイズの被覆材を使用中です。どちらかの名前かサイズを「編集」で変えると、一覧に戻せます。',
+  },
+  clinicWarning: '{{date}}の受診の前になくなりそうです',
+  notice: {
+    title: '残りが少ない被覆材',
+    remaining: 'あと{{amount}}',
+    others: 'ほか{{typeCount}}種類',
+  },
   fields: {
     name: '名前',
     size: 'サイズ',
@@ -6,5 +45,26 @@ export const dressings = {
     stock: '在庫',
     unitsPerBox: '1箱の数',
     lowStockAt: '補充の目安',
+  },
+  form: {
+    addTitle: '新しい被覆材',
+    editTitle: '被覆材の編集',
+    notFound: 'この被覆材は見つかりません',
+    namePlaceholder: '例：フォーム材',
+    sizePlaceholder: '例：10×10cm',
+    newStockHint: 'いま手元にある数',
+    editStockHint: '変えると「数え直す」と同じ扱いです',
+    unitsPerBoxHint: '「1箱追加」で増える数',
+    lowStockAtHint: 'この数以下になったらお知らせ',
+    duplicate: '同じ名前とサイズの被覆材がすでにあります。名前かサイズを変えてください。',
+    saved: '被覆材を保存しました',
+  },
+  removal: {
+    title: 'この被覆材を削除しますか？',
+    unusedMessage: '記録では使われていません。削除すると、元には戻せません。',
+    usedMessage:
+      '記録で使われているため、「使わなくなった被覆材」に移します。これまでの記録には名前が残り、あとから一覧に戻せます。',
+    deleted: '被覆材を削除しました',
+    archived: '「使わなくなった被覆材」に移しました',
   },
 } as const;
