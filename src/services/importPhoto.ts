@@ -1,0 +1,50 @@
+import { PHOTO_ENCODINGS } from '../constants/photoVariants';
+import type { EncodedImage } from '../device/imageProcessor';
+import { parseExifDateTime } from '../domain/exifDate';
+import { getPhotoFile } from '../domain/photoFiles';
+import type { PhotoInput, PhotoVariant } from '../types/photo';
+import type { PendingPhoto } from '../types/recordDraft';
+import { deletePhotoFiles } from './deletePhotoFiles';
+import type { AppDependencies } from './dependencies';
+
+/** Writes the three variants of `source`, or none if it rejects. `source` is left in place. */
+export async function importPhoto(
+  dependencies: AppDependencies,
+  source: PendingPhoto,
+): Promise<PhotoInput> {
+  const { clock, fileStore, idGenerator, imageProcessor } = dependencies;
+  const fileName = idGenerator.generateId();
+
+  function encodeVariant(sourceUri: string, variant: PhotoVariant): Promise<EncodedImage> {
+    const destination = getPhotoFile(fileName, variant);
+    return imageProcessor.encodeJpeg(sourceUri, { destination, ...PHOTO_ENCODINGS[variant] });
+  }
+
+  try {
+    const full = await encodeVariant(source.uri, 'full');
+    // The source may have 50 megapixels, so it is decoded only once.
+    const fullUri = fileStore.resolveUri(getPhotoFile(fileName, 'full'));
+    const standard = await encodeVariant(fullUri, 'standard');
+    const strong = await encodeVariant(fullUri, 'strong');
+    return {
+      fileName,
+      width: full.width,
+      height: full.height,
+      bytes: { full: full.bytes, standard: standard.bytes, strong: strong.bytes },
+      exifTakenAt: parseExifDateTime(source.exifDateTime, clock),
+      bodySite: null,
+      isSensitive: false,
+    };
+  } catch (error) {
+    await deletePhotoFiles(dependencies, [fileName]);
+    throw error;
+  }
+}
+
+/** Never rejects: the next launch clears the picker's cache if a copy remains. */
+export async function discardPendingPhotos(
+  { photoPicker }: AppDependencies,
+  photos: readonly PendingPhoto[],
+): Promise<void> {
+  await Promise.allSettled(photos.map((photo) => photoPicker.discardPhoto(photo)));
+}

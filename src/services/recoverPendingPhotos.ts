@@ -1,0 +1,51 @@
+import { Mutex } from 'async-mutex';
+
+import { readDrafts } from '../database/drafts';
+import { addImportedPhoto, addPendingPhotos } from '../domain/draftPhotos';
+import type { PendingPhoto, RecordDraft } from '../types/recordDraft';
+import type { AppDependencies } from './dependencies';
+import { storeDraft } from './drafts';
+import { importPhoto } from './importPhoto';
+
+const recoveryLock = new Mutex();
+
+/** The form stores its draft before it opens the picker, so that draft is the latest. */
+async function addToLatestDraft(
+  dependencies: AppDependencies,
+  photos: PendingPhoto[],
+): Promise<void> {
+  const [entry] = await dependencies.database.read(readDrafts);
+  if (!entry?.draft) throw new Error(`No readable draft for ${photos.length} pending photos`);
+
+  const { recordId } = entry;
+  let draft: RecordDraft = addPendingPhotos(entry.draft, photos);
+  await storeDraft(dependencies, { recordId, draft });
+  for (const source of draft.pendingPhotos) {
+    draft = addImportedPhoto(draft, source, await importPhoto(dependencies, source));
+    await storeDraft(dependencies, { recordId, draft });
+  }
+}
+
+/**
+ * Imports the result of a pick during which Android killed the process, and then clears the
+ * module caches unless a draft may still need a copy in them. Resolves to true if there was such
+ * a result. A photo whose import rejects stays pending in its draft, and the form offers a retry.
+ */
+export function recoverPendingPhotos(dependencies: AppDependencies): Promise<boolean> {
+  const { database, fileStore, photoPicker } = dependencies;
+  return recoveryLock.runExclusive(async () => {
+    const photos = await photoPicker.getPendingPhotos();
+    if (photos.length > 0) await addToLatestDraft(dependencies, photos);
+
+    const entries = await database.read(readDrafts);
+    if (entries.every(({ draft }) => draft?.pendingPhotos.length === 0)) {
+      await fileStore.clearModuleCaches();
+    }
+    return photos.length > 0;
+  });
+}
+
+/** A form that read its draft during the recovery would overwrite the recovered photos. */
+export function waitForPhotoRecovery(): Promise<void> {
+  return recoveryLock.waitForUnlock();
+}
