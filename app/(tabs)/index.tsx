@@ -4,6 +4,7 @@ import { HeroScrollView } from '../../src/components/home/HeroScrollView';
 import { HomeHeader } from '../../src/components/home/HomeHeader';
 import { LogDoseCard } from '../../src/components/home/LogDoseCard';
 import { NewRecordCard } from '../../src/components/home/NewRecordCard';
+import { TodaySection } from '../../src/components/home/TodaySection';
 import { Screen } from '../../src/components/ui/Screen';
 import { useSettings } from '../../src/state/settings';
 
@@ -15,6 +16,7 @@ export default function HomeScreen(): ReactElement {
       <HeroScrollView header={<HomeHeader />}>
         <NewRecordCard />
         {partnerProductUser && <LogDoseCard />}
+        <TodaySection />
       </HeroScrollView>
     </Screen>
   );
