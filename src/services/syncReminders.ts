@@ -1,0 +1,93 @@
+import { Mutex } from 'async-mutex';
+
+import { MAX_PENDING_NOTIFICATIONS } from '../constants/reminders';
+import {
+  deleteNotificationsDueBefore,
+  readNotificationsBefore,
+  replaceNotificationsFrom,
+} from '../database/reminderNotifications';
+import { readUpcomingReminders, updateReminderUnscheduled } from '../database/reminders';
+import { updateSettings } from '../database/settings';
+import {
+  MIN_SCHEDULE_LEAD_MS,
+  type PendingNotification,
+  type ReminderScheduler,
+} from '../device/reminderScheduler';
+import { planNotifications, type PlannedNotification } from '../domain/notificationPlan';
+import { addLocalDays } from '../domain/time';
+import type { AppDependencies } from './dependencies';
+import { getCurrentWallTime } from './reminderOccurrences';
+
+const syncQueue = new Mutex();
+
+function isSameNotification(pending: PendingNotification, planned: PlannedNotification): boolean {
+  return (
+    pending.identifier === planned.notificationId &&
+    pending.title === planned.title &&
+    pending.body === planned.body
+  );
+}
+
+/** Cancels what `plan` lacks and schedules what it adds. Returns the entries that were rejected. */
+async function applyPlan(
+  scheduler: ReminderScheduler,
+  pendingNotifications: readonly PendingNotification[],
+  plan: readonly PlannedNotification[],
+): Promise<PlannedNotification[]> {
+  for (const pending of pendingNotifications) {
+    if (plan.some((planned) => isSameNotification(pending, planned))) continue;
+    await scheduler.cancelNotification(pending.identifier);
+  }
+
+  const rejected: PlannedNotification[] = [];
+  for (const planned of plan) {
+    if (pendingNotifications.some((pending) => isSameNotification(pending, planned))) continue;
+    const { notificationId: identifier, title, body, fireAt } = planned;
+    await scheduler
+      .scheduleNotification({ identifier, title, body, fireAt })
+      .catch(() => rejected.push(planned));
+  }
+  return rejected;
+}
+
+async function runSync({ database, clock, reminderScheduler }: AppDependencies): Promise<void> {
+  const isAllowed = (await reminderScheduler.getPermissionStatus()) === 'granted';
+  const pendingNotifications = await reminderScheduler.listPendingNotifications();
+  const now = getCurrentWallTime(clock);
+  const earliestFireAt = clock.getCurrentTime() + MIN_SCHEDULE_LEAD_MS;
+  const { reminders, dueNotifications } = await database.read(async (sql) => ({
+    reminders: await readUpcomingReminders(sql, now),
+    dueNotifications: await readNotificationsBefore(sql, earliestFireAt),
+  }));
+
+  // A due notification that is still pending is about to be delivered, or Android has delayed it.
+  // It cannot be scheduled again, so it is left alone.
+  const dueIds = new Set(dueNotifications.map(({ notificationId }) => notificationId));
+  const replaceable = pendingNotifications.filter(({ identifier }) => !dueIds.has(identifier));
+  const capacity = MAX_PENDING_NOTIFICATIONS - (pendingNotifications.length - replaceable.length);
+  const context = { earliestFireAt, timeZone: clock };
+  const plan = isAllowed
+    ? planNotifications(reminders, dueNotifications, context).slice(0, capacity)
+    : [];
+  const rejected = await applyPlan(reminderScheduler, replaceable, plan);
+
+  await database.write(async (sql) => {
+    const accepted = plan.filter((planned) => !rejected.includes(planned));
+    await replaceNotificationsFrom(sql, earliestFireAt, accepted);
+    // A day's margin, because a change of time zone can move the local date back.
+    await deleteNotificationsDueBefore(sql, addLocalDays(now.localDate, -1));
+    for (const { id, isUnscheduled: wasUnscheduled } of reminders) {
+      const isUnscheduled = !isAllowed || rejected.some(({ reminderId }) => reminderId === id);
+      if (isUnscheduled !== wasUnscheduled) await updateReminderUnscheduled(sql, id, isUnscheduled);
+    }
+    await updateSettings(sql, { notificationsAllowed: isAllowed });
+  });
+}
+
+/**
+ * Brings the pending notifications in line with the database. Calls run one at a time, so
+ * overlapping ones cannot schedule a duplicate. Do not call it inside a database task.
+ */
+export function syncReminders(dependencies: AppDependencies): Promise<void> {
+  return syncQueue.runExclusive(() => runSync(dependencies));
+}

@@ -1,0 +1,39 @@
+import type { LocalDate, WallTime } from './time';
+
+export type ReminderKind = 'clinic' | 'dressing' | 'other';
+export type LeadMinutes = 0 | 60 | 1440 | 2880;
+export type RepeatInterval = 'none' | 'daily' | 'weekly';
+export type ReminderState = 'scheduled' | 'fired' | 'past' | 'unscheduled';
+
+export interface ReminderInput {
+  title: string;
+  kind: ReminderKind;
+  /** The first occurrence. It is a wall time, so a repeat keeps its hour across daylight saving. */
+  dueAt: WallTime;
+  leadMinutes: LeadMinutes;
+  repeatInterval: RepeatInterval;
+}
+
+export interface Reminder extends ReminderInput {
+  id: number;
+  /** True until a sync succeeds for this reminder, and again after one is denied or fails. */
+  isUnscheduled: boolean;
+}
+
+/** One date of a reminder. A one-off reminder has exactly one. */
+export interface ReminderOccurrence {
+  reminder: Reminder;
+  dueAt: WallTime;
+}
+
+export interface ReminderListItem extends ReminderOccurrence {
+  state: ReminderState;
+}
+
+/** A notification that the system accepted for the occurrence on `dueDate`. */
+export interface ReminderNotification {
+  notificationId: string;
+  reminderId: number;
+  dueDate: LocalDate;
+  fireAt: number;
+}
