@@ -1,1 +1,27 @@
-export const onboarding = {} as const;
+export const onboarding = {
+  progress: '全{{total}}ページ中、{{current}}ページ目',
+  privacy: {
+    eyebrow: 'てあて日和へようこそ',
+    title: '記録は、この端末の\n中だけに。',
+    message: 'アカウントはいりません。写真もメモも、あなたが共有するまでどこにも送られません。',
+    note: '端末をなくすと、バックアップのない記録は戻せません。バックアップは「設定」から作れます。',
+    next: '次へ',
+    restore: 'バックアップから復元',
+  },
+  notifications: {
+    eyebrow: '予定のお知らせ',
+    title: '受診や交換の日を、\n前もってお知らせ。',
+    message: 'お知らせするのは、あなたが登録した予定だけです。',
+    note: '許可しなくても、記録はすべて使えます。あとから「予定と通知」で許可できます。',
+    allow: '通知を許可する',
+    later: 'あとで',
+  },
+  partnerProduct: {
+    eyebrow: '最後にひとつだけ',
+    title: '提携企業の治療薬を使っていますか？',
+    message: '使っている方には、投与をワンタップで記録できるボタンをホームに表示します。',
+    note: 'わからないときは「いいえ」で大丈夫です。あとから「設定」で変えられます。',
+    yes: 'はい',
+    no: 'いいえ',
+  },
+} as const;

@@ -1,0 +1,43 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/layout';
+import { AppText } from '../ui/AppText';
+import { FadeIn } from '../ui/FadeIn';
+import { Icon } from '../ui/Icon';
+
+export type OnboardingStepName = 'privacy' | 'notifications' | 'partnerProduct';
+
+/** A step's heading, message and footnote. The heading is announced, since the route stays. */
+export function OnboardingText({ stepName }: { stepName: OnboardingStepName }): ReactElement {
+  const { t } = useTranslation();
+  const title = t(`onboarding.${stepName}.title`);
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+
+  return (
+    <FadeIn style={styles.text}>
+      <AppText variant="captionStrong" color="accent" style={styles.eyebrow}>
+        {t(`onboarding.${stepName}.eyebrow`)}
+      </AppText>
+      <AppText variant="screenTitle" role="heading" style={styles.title}>
+        {title}
+      </AppText>
+      <AppText color="textSecondary">{t(`onboarding.${stepName}.message`)}</AppText>
+      <View style={styles.note}>
+        <Icon name="information-circle-outline" size={18} />
+        <AppText variant="caption" color="textSecondary">
+          {t(`onboarding.${stepName}.note`)}
+        </AppText>
+      </View>
+    </FadeIn>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { gap: 10, paddingHorizontal: 28, paddingTop: 28, paddingBottom: SPACING.lg },
+  eyebrow: { letterSpacing: 1.5 },
+  title: { fontSize: 29, lineHeight: 42 },
+  note: { flexDirection: 'row', gap: 6, marginTop: SPACING.xs },
+});
