@@ -1,16 +1,17 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readLatestRecord } from '../../database/records';
 import { formatBodySites } from '../../domain/labels';
 import { useDatabaseQuery } from '../../state/queries';
+import { useStartRecord } from '../../state/useStartRecord';
 import { IconTile } from '../ui/IconTile';
 import { ActionCard } from './ActionCard';
 
 /** The 新しい記録 button. It names the sites that the form will preselect. */
 export function NewRecordCard(): ReactElement {
   const { t } = useTranslation();
+  const startRecord = useStartRecord();
   const { data: latestRecord } = useDatabaseQuery(['latestRecord'], readLatestRecord);
 
   function describeLatestRecord(): string {
@@ -25,7 +26,7 @@ export function NewRecordCard(): ReactElement {
       label={t('common.newRecord')}
       description={describeLatestRecord()}
       icon={<IconTile name="add" size={52} color="onAccent" fill="onAccentOverlay" isRound />}
-      onPress={() => router.push('/record-form')}
+      onPress={() => startRecord()}
     />
   );
 }

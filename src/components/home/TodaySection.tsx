@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../state/time';
 import { DayLogRows } from '../days/DayLogRows';
-import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
+import { EmptyDayCard } from '../days/EmptyDayCard';
 import { Section } from '../ui/Section';
 
 /** Today's records and doses. */
@@ -16,14 +15,7 @@ export function TodaySection(): ReactElement {
       <DayLogRows
         localDate={today}
         emptyContent={
-          <Card>
-            <EmptyState
-              size="compact"
-              icon="leaf-outline"
-              title={t('home.emptyTitle')}
-              message={t('home.emptyMessage')}
-            />
-          </Card>
+          <EmptyDayCard title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
         }
       />
     </Section>

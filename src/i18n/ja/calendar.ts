@@ -1,1 +1,25 @@
-export const calendar = {} as const;
+export const calendar = {
+  previousMonth: '前の月',
+  nextMonth: '次の月',
+  currentMonth: '今月',
+  chooseMonth: '年月を選ぶ',
+  previousYear: '前の年',
+  nextYear: '次の年',
+  year: '{{year}}年',
+  month: '{{month}}月',
+  day: '{{day}}日',
+  legend: { pain: '痛み', dose: '投与', reminder: '予定' },
+  hint: {
+    weekday: '{{weekday}}曜日',
+    pain: '最大の痛み{{level}}',
+    noRecord: '記録なし',
+    doses: '投与{{doseCount}}回',
+    reminders: '予定{{reminderCount}}件',
+    separator: '、',
+  },
+  emptyPast: 'この日の記録はありません',
+  emptyPastMessage: 'あとから書き足すこともできます。',
+  emptyFuture: 'この日の予定はありません',
+  emptyFutureMessage: '受診や交換の日を、前もってお知らせできます。',
+  addDose: '投与を追加',
+} as const;

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/layout';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+
+/** Stands in for a day's rows. It is as tall as one row, so the actions near it stay in view. */
+export function EmptyDayCard({ title, message }: { title: string; message: string }): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <IconTile name="leaf-outline" size={52} isRound />
+      <View style={styles.text}>
+        <AppText variant="controlStrong">{title}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {message}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', minHeight: 94, padding: SPACING.md },
+  text: { flex: 1, gap: 2 },
+});
