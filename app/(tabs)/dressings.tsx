@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
+import { ClinicStockWarning } from '../../src/components/dressings/ClinicStockWarning';
 import { DressingList } from '../../src/components/dressings/DressingList';
 import { RecountDialog } from '../../src/components/dressings/RecountDialog';
 import { Button } from '../../src/components/ui/Button';
@@ -49,6 +50,7 @@ export default function DressingsScreen(): ReactElement {
                 <Button {...addButtonProps} size="large" />
               </EmptyState>
             )}
+            <ClinicStockWarning statuses={statuses} />
             <DressingList statuses={statuses} />
           </ScrollContent>
         )}
