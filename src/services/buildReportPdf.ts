@@ -1,0 +1,111 @@
+import { Mutex } from 'async-mutex';
+
+import { COMPRESSION_VARIANTS, MEGABYTE } from '../constants/share';
+import { DiskFullError } from '../domain/errors';
+import { getPhotoFile } from '../domain/photoFiles';
+import { estimateRecordsBytes } from '../domain/reportSize';
+import { t } from '../i18n';
+import { renderReportHtml } from '../report/reportDocument';
+import { PAGE_MARGIN_POINTS } from '../report/styles';
+import type { StoredFile } from '../types/file';
+import type { Report, ReportPart } from '../types/report';
+import type { ShareProgress } from '../types/share';
+import type { AppDependencies } from './dependencies';
+import { discardFile } from './exportFiles';
+import { runAbortable, throwIfAborted } from './runAbortable';
+
+export const BUILD_TIMEOUT_MS = 120_000;
+const FREE_SPACE_MARGIN_BYTES = 20 * MEGABYTE;
+
+export interface BuildControl {
+  signal: AbortSignal;
+  onProgress: (progress: ShareProgress) => void;
+}
+
+interface PdfContent {
+  report: Report;
+  part: ReportPart;
+}
+
+export interface ReportPdf {
+  /** In `temporary`. The caller must deliver or discard it. */
+  file: StoredFile;
+  bytes: number;
+  missingPhotoCount: number;
+}
+
+// A cancelled render runs on natively. The next build waits for it, so memory holds one part.
+const buildQueue = new Mutex();
+
+async function assertFreeSpace(
+  { fileStore }: AppDependencies,
+  { report, part }: PdfContent,
+): Promise<void> {
+  const requiredBytes =
+    estimateRecordsBytes(part.records, report.options.compression) + FREE_SPACE_MARGIN_BYTES;
+  const availableBytes = await fileStore.getAvailableBytes();
+  if (availableBytes < requiredBytes) {
+    throw new DiskFullError(`The PDF requires ${requiredBytes} bytes; ${availableBytes} are free`);
+  }
+}
+
+async function buildHtml(
+  { fileStore, pdfRenderer: { usesCssPageMargins } }: AppDependencies,
+  { report, part }: PdfContent,
+  { signal, onProgress }: BuildControl,
+): Promise<{ html: string; missingPhotoCount: number }> {
+  const photos = part.records.flatMap((record) => record.photos);
+  const images = new Map<number, string>();
+  for (const [readCount, photo] of photos.entries()) {
+    throwIfAborted(signal);
+    onProgress({ stage: 'photos', readCount, photoCount: photos.length });
+    const file = getPhotoFile(photo.fileName, COMPRESSION_VARIANTS[report.options.compression]);
+    const info = await fileStore.getFileInfo(file);
+    if (info && info.bytes > 0) images.set(photo.id, await fileStore.readBase64(file));
+  }
+  throwIfAborted(signal);
+  onProgress({ stage: 'rendering' });
+  return {
+    html: renderReportHtml(t, { report, part, images, usesCssPageMargins }),
+    missingPhotoCount: photos.length - images.size,
+  };
+}
+
+async function writePdf(
+  dependencies: AppDependencies,
+  content: PdfContent,
+  control: BuildControl,
+): Promise<ReportPdf> {
+  const { fileStore, idGenerator, pdfRenderer } = dependencies;
+  await assertFreeSpace(dependencies, content);
+  const { html, missingPhotoCount } = await buildHtml(dependencies, content, control);
+  const file: StoredFile = { directory: 'temporary', name: `${idGenerator.generateId()}.pdf` };
+  try {
+    await pdfRenderer.renderPdf(html, { destination: file, marginPoints: PAGE_MARGIN_POINTS });
+    const info = await fileStore.getFileInfo(file);
+    if (!info) throw new Error(`renderPdf did not write ${file.name}`);
+    throwIfAborted(control.signal);
+    return { file, bytes: info.bytes, missingPhotoCount };
+  } catch (error) {
+    await discardFile(dependencies, file);
+    throw error;
+  }
+}
+
+/**
+ * Renders one part to a temporary file. A cancel or the timeout rejects at once. The native render
+ * cannot be stopped, so its output is deleted when it arrives.
+ */
+export function buildReportPdf(
+  dependencies: AppDependencies,
+  content: PdfContent,
+  { signal, onProgress }: BuildControl,
+): Promise<ReportPdf> {
+  return dependencies.keepAwake.runAwake(() =>
+    runAbortable(signal, BUILD_TIMEOUT_MS, (taskSignal) =>
+      buildQueue.runExclusive(() =>
+        writePdf(dependencies, content, { signal: taskSignal, onProgress }),
+      ),
+    ),
+  );
+}
