@@ -47,8 +47,9 @@ function renderDateTicks(t: Translate, period: Period, hasBars: boolean): Html[]
 }
 
 function renderLevelAxis(t: Translate, { gridLines }: ChartGeometry): Html[] {
+  const captions = t('symptoms.levels', { returnObjects: true });
   return gridLines.map(({ level, y }) => {
-    const label = `${level} ${t(`symptoms.levels.${level}`)}`;
+    const label = `${level} ${captions[level]}`;
     return html`<path class="grid" d="M${AXIS_X},${y}H${CHART_WIDTH}" />
       <text x="0" y="${y + 3}">${label}</text>`;
   });
