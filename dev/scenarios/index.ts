@@ -1,13 +1,17 @@
 import { updateSettings } from '../../src/database/settings';
 import type { BrowserDependencies } from '../standIns/browserDevice';
+import { insertHistory } from './insertHistory';
+import { listSampleRecords } from './sampleRecords';
+import { createSkinImage } from './skinImage';
+import { listUniformRecords } from './uniformRecords';
 
 /** Each scenario fills an empty database. */
 export const SCENARIOS = {
   empty: () => Promise.resolve(),
   onboarded: ({ database }) =>
     database.write((sql) => updateSettings(sql, { isOnboardingComplete: true })),
-  sample: ({ database }) =>
-    database.write((sql) => updateSettings(sql, { isOnboardingComplete: true })),
+  sample: (dependencies) => insertHistory(dependencies, listSampleRecords(), createSkinImage),
+  large: (dependencies) => insertHistory(dependencies, listUniformRecords(20_000), createSkinImage),
 } satisfies Record<string, (dependencies: BrowserDependencies) => Promise<void>>;
 
 export type ScenarioName = keyof typeof SCENARIOS;
