@@ -21,8 +21,6 @@ export const records = {
   detail: {
     title: '記録の詳細',
     notFoundTitle: 'この記録は見つかりません',
-    sites: '部位',
-    siteHistory: '{{site}}の経過',
     photos: '写真',
     note: 'メモ',
     symptoms: 'かゆみと皮膚の様子',

@@ -1,1 +1,42 @@
-export const siteHistory = {} as const;
+export const siteHistory = {
+  overview: {
+    title: '部位ごとの経過',
+    legend: '最後の痛み',
+    sites: '記録のある部位',
+    siteTotal: '{{total}}か所',
+    siteDescription: '{{date}}・{{total}}件',
+    siteHint: '最後の記録は{{date}}、{{pain}}。記録は{{total}}件',
+    emptyTitle: 'まだ記録がありません',
+    emptyMessage: '記録をつけると、部位ごとに\n写真と痛みをふり返れます。',
+  },
+  title: '{{site}}の経過',
+  newRecord: 'この部位を記録',
+  emptyTitle: 'この部位の記録はありません',
+  emptyMessage: '記録をつけると、写真と痛みが\nここに並びます。',
+  figures: { records: '記録', photos: '写真', daysSinceFirst: '最初の記録から' },
+  comparison: {
+    title: '写真をくらべる',
+    interval: '{{days}}日の間隔',
+    sameDay: '同じ日',
+    older: '古い写真',
+    newer: '新しい写真',
+    only: 'この部位の写真',
+    pick: { older: '古い写真を選ぶ', newer: '新しい写真を選ぶ' },
+    noPhotoTitle: 'まだ写真がありません',
+    noPhotoMessage: '写真が2枚になると、並べてくらべられます。',
+    onePhotoMessage: 'もう1枚あると、並べてくらべられます。',
+    year: '{{year}}年',
+  },
+  trend: {
+    title: '痛みとかゆみの移り変わり',
+    periods: { '30': '30日間', '90': '90日間', '365': '1年間' },
+    pain: '痛み（その日の最大）',
+    itch: 'かゆみ（その日の最大）',
+    summary:
+      '記録のある日は{{days}}日。最大{{maximum}}、最小{{minimum}}、最後は{{date}}の{{latest}}です。',
+    oneDaySummary: '記録のある日は{{date}}だけで、{{latest}}でした。',
+    noRecord: 'この期間の記録はありません。最後の記録は{{date}}です。',
+    noItch: 'この期間に、かゆみの記録はありません。',
+  },
+  timeline: { title: 'これまでの写真と記録', photos: '写真の一覧', records: '記録の一覧' },
+} as const;

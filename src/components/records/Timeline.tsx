@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { GUTTER, SPACING } from '../../constants/layout';
+import type { TimelineRow } from '../../domain/timeline';
+import type { SitePhoto } from '../../types/siteHistory';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { TimelineRowView } from './TimelineRowView';
+
+/** Lets the last row scroll clear of a floating button and a toast. */
+const BOTTOM_PADDING = 96;
+
+interface TimelineProps {
+  rows: readonly TimelineRow[];
+  /** The paged query that `rows` were built from. */
+  query: Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isError' | 'fetchNextPage'>;
+  /** Scrolls with the rows. */
+  header: ReactNode;
+  onPhotoPress?: (photo: SitePhoto) => void;
+}
+
+/** A virtualised list of records or photos that loads the next page as its end comes near. */
+export function Timeline({ rows, query, header, onPhotoPress }: TimelineProps): ReactElement {
+  const { t } = useTranslation();
+
+  function loadNextPage(): void {
+    void query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={({ item }) => <TimelineRowView row={item} onPhotoPress={onPhotoPress} />}
+      onEndReached={query.hasNextPage && !query.isError ? loadNextPage : undefined}
+      onEndReachedThreshold={1.5}
+      // Otherwise a record added at the top would be scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {query.isError && (
+            <Banner title={t('records.list.loadMoreFailed')} message={t('common.errors.load')}>
+              <Button
+                label={t('records.list.loadMore')}
+                variant="secondary"
+                onPress={loadNextPage}
+              />
+            </Banner>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: SPACING.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  footer: { paddingHorizontal: GUTTER, paddingBottom: BOTTOM_PADDING },
+});
