@@ -1,7 +1,14 @@
 export const symptoms = {
   pain: '痛み{{level}}',
   itch: 'かゆみ{{level}}',
-  levels: { '0': 'なし', '1': 'わずか', '2': '軽い', '3': '中くらい', '4': '強い', '5': '最も強い' },
+  levels: {
+    '0': 'なし',
+    '1': 'わずか',
+    '2': '軽い',
+    '3': '中くらい',
+    '4': '強い',
+    '5': '最も強い',
+  },
   // The PDF prints these same words, because a clinical term would read as a diagnosis.
   skinConditions: {
     blister: '水ぶくれ',
