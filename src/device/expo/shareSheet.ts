@@ -1,4 +1,3 @@
-import { Mutex, tryAcquire } from 'async-mutex';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -10,12 +9,18 @@ const FILE_TYPES = {
   backup: { mimeType: 'application/octet-stream', UTI: 'public.data' },
 };
 
-// Only Android rejects a second call. iOS would present it on top of the open sheet.
-const sheetLock = tryAcquire(new Mutex(), new Error('The share sheet is already open'));
+let isOpen = false;
 
 export const shareSheet: ShareSheet = {
   async shareFile(file, type) {
-    await sheetLock.runExclusive(() => shareAsync(resolveFile(file).uri, FILE_TYPES[type]));
+    // Only Android rejects a second call. iOS would present it on top of the open sheet.
+    if (isOpen) throw new Error('The share sheet is already open');
+    isOpen = true;
+    try {
+      await shareAsync(resolveFile(file).uri, FILE_TYPES[type]);
+    } finally {
+      isOpen = false;
+    }
     return { canDeleteFile: Platform.OS === 'ios' };
   },
 };
