@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
-import which from 'which';
 
+import { findChromium } from '../dev/server/environment';
 import { DARK_COLORS, LIGHT_COLORS } from '../src/constants/colors';
 
 interface IconImage {
@@ -52,7 +52,7 @@ function buildHtml({ markScale, hasBackground, colors }: IconImage): string {
 }
 
 async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: which.sync('chromium') });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const image of IMAGES) {
