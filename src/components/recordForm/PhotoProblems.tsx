@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { confirmDeletion } from '../../state/dialog';
+import { useDraftField, useFormState, type RecordForm } from '../../state/recordForm/form';
+import { removePendingPhotos, retryPendingPhotos } from '../../state/recordForm/photos';
+import { useAction } from '../../state/useAction';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+
+/** Explains a denied permission or a failed import, with the way out of each. */
+export function PhotoProblems({ form }: { form: RecordForm }): ReactElement {
+  const { t } = useTranslation();
+  const problem = useFormState(form, (state) => state.photoProblem);
+  const pendingCount = useDraftField(form, 'pendingPhotos').length;
+  const [openSettings] = useAction(form.dependencies.systemSettings.openAppSettings);
+  const [retryImport] = useAction(() => retryPendingPhotos(form));
+  const [cancelImport] = useAction(async () => {
+    const isConfirmed = await confirmDeletion(
+      t('recordForm.photos.removePendingTitle'),
+      t('recordForm.photos.removeMessage'),
+    );
+    if (isConfirmed) await removePendingPhotos(form);
+  });
+
+  return (
+    <>
+      {problem === 'denied' && (
+        <Banner title={t('recordForm.photos.deniedTitle')} message={t('recordForm.photos.denied')}>
+          <Button label={t('common.openSettings')} variant="secondary" onPress={openSettings} />
+        </Banner>
+      )}
+      {pendingCount > 0 && (
+        <Banner
+          title={t('recordForm.photos.pendingTitle', { total: pendingCount })}
+          message={t(
+            problem === 'diskFull'
+              ? 'recordForm.photos.pendingDiskFull'
+              : 'recordForm.photos.pendingFailed',
+          )}
+        >
+          <ButtonRow>
+            <Button
+              label={t('recordForm.photos.removePending')}
+              variant="secondary"
+              onPress={cancelImport}
+            />
+            <Button label={t('common.retry')} onPress={retryImport} />
+          </ButtonRow>
+        </Banner>
+      )}
+    </>
+  );
+}
