@@ -1,7 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { refreshQueries } from '../../state/queries';
 import { useDayLog } from '../../state/useDayLog';
 import type { LocalDate } from '../../types/time';
 import { DoseRows } from '../doses/DoseRows';
@@ -19,12 +21,18 @@ interface DayLogRowsProps {
 /** One day's records and doses. A failed read leaves the rest of the screen usable. */
 export function DayLogRows({ localDate, emptyContent }: DayLogRowsProps): ReactNode {
   const { t } = useTranslation();
-  const { data: dayLog, isError, refetch } = useDayLog(localDate);
+  const queryClient = useQueryClient();
+  const { data: dayLog, isError } = useDayLog(localDate);
 
   if (isError) {
+    // The retry refreshes every query: the screen's other parts have no retry of their own.
     return (
       <Banner tone="danger" title={t('common.errors.loadTitle')} message={t('common.errors.load')}>
-        <Button label={t('common.retry')} variant="secondary" onPress={() => void refetch()} />
+        <Button
+          label={t('common.retry')}
+          variant="secondary"
+          onPress={() => refreshQueries(queryClient)}
+        />
       </Banner>
     );
   }
