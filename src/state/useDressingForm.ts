@@ -39,6 +39,7 @@ export function useDressingForm(initialType: EditableDressingType | null): Dress
   const [values, setValues] = useState(initialValues);
   const { errors, showErrors, clearError } = useFieldErrors<Field>();
   const leaveScreen = useLeaveGuard(JSON.stringify(values) !== JSON.stringify(initialValues));
+  const duplicateMessage = t('dressings.form.duplicate');
   const runCreate = useServiceMutation(createDressingType);
   const runEdit = useServiceMutation(editDressingType);
   const runRemove = useServiceMutation(removeDressingType);
@@ -52,7 +53,7 @@ export function useDressingForm(initialType: EditableDressingType | null): Dress
       ? await runEdit({ id: initialType.id, input: form.output, initialStock })
       : await runCreate(form.output);
     if (result === 'duplicate') {
-      showErrors({ name: t('dressings.form.duplicate') });
+      showErrors({ name: duplicateMessage });
       return;
     }
     showToast({ message: t('dressings.form.saved') });
@@ -71,6 +72,8 @@ export function useDressingForm(initialType: EditableDressingType | null): Dress
   function changeValue<Name extends Field>(field: Name, value: DressingFormValues[Name]): void {
     setValues((current) => ({ ...current, [field]: value }));
     clearError(field);
+    // The duplicate error shows under the name, but another size resolves it too.
+    if (field === 'size' && errors.name?.message === duplicateMessage) clearError('name');
   }
 
   return { initialValues, values, errors, isSaving, changeValue, saveType, removeType };

@@ -60,6 +60,18 @@ describe('adding a type', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/同じ名前とサイズの被覆材がすでにあります/);
   });
 
+  it('clears the duplicate error when the size changes', async () => {
+    await addDressingType(dependencies, { name: 'ガーゼ' });
+    await openNewForm();
+    await typeText('名前', 'ガーゼ');
+    await typeText('在庫', '5');
+    await pressControl('保存');
+
+    await typeText('サイズ', '5cm');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('keeps the input through a full disk', async () => {
     await openNewForm();
     await typeText('名前', 'ガーゼ');

@@ -4,7 +4,7 @@ import type { ScreenState } from '../screenState';
 const FOAM = 'フォーム材 10×10cm';
 const LONGEST_NAME =
   'シリコーンゲル付きの非固着性ポリウレタンフォームドレッシング材（ひじ・ひざ専用）';
-const LONGEST_SIZE = '17.5×17.5cm 関節用 厚手タイプ';
+const LONGEST_SIZE = '17.5×17.5cm 屈曲部用 厚手型';
 
 // Types 1 to 3 have a month of daily use, 4 and 5 are unused, and 6 is archived.
 const STOCK_SQL = `
