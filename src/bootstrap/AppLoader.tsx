@@ -6,6 +6,8 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { FONT_FAMILY } from '../constants/typography';
+// Registers the strings that `useTranslation` reads.
+import '../i18n';
 import type { AppDependencies } from '../services/dependencies';
 import { ThemeProvider } from '../state/theme';
 import { AppProviders } from './AppProviders';

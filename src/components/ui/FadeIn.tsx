@@ -21,9 +21,11 @@ export function FadeIn({
     return () => animation.stop();
   }, [progress, isMotionReduced]);
 
+  // Never fully transparent, so that content is there from the first frame.
+  const opacity = progress.interpolate({ inputRange: [0, 1], outputRange: [0.3, 1] });
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [8, 0] });
   return (
-    <Animated.View style={[style, { opacity: progress, transform: [{ translateY }] }]}>
+    <Animated.View style={[style, { opacity, transform: [{ translateY }] }]}>
       {children}
     </Animated.View>
   );
