@@ -7,17 +7,15 @@ export const share = {
   approximateSize: '約{{size}}MB',
   period: {
     title: '期間',
-    length: '{{days}}日間',
-    sinceLastVisit: '前回の受診から',
+    presets: { week: '7日間', month: '30日間', sinceLastVisit: '前回の受診から' },
     startDate: '開始日',
     endDate: '終了日',
     range: '{{start}} 〜 {{end}}',
     startAfterEnd: '開始日が終了日よりあとになっています。開始日か終了日を変えてください。',
     tooLong: '期間は{{limit}}日までです。いま{{days}}日あります。開始日か終了日を変えてください。',
   },
-  site: { label: '部位で絞る', all: 'すべて' },
+  siteFilter: '部位で絞る',
   photos: {
-    title: '写真',
     include: '写真を含める',
     includeSensitive: 'デリケートな写真も含める',
     sensitiveDescription: '陰部やおしりなどの写真が{{photos}}枚あります',
@@ -43,7 +41,7 @@ export const share = {
   },
   progress: {
     title: 'PDFを作っています',
-    partTitle: '{{partNumber}}通目のPDFを作っています',
+    builtTitle: 'PDFができました',
     message: 'この画面のまま、少しお待ちください。',
     loading: '記録を読み込んでいます',
     photos: '写真 {{readCount}} / {{photoCount}}枚',
@@ -71,7 +69,7 @@ export const share = {
     changeOptions: '内容を選び直す',
   },
   delivery: {
-    sent: { title: 'メールを送りました', message: 'おつかれさまでした。' },
+    sent: { title: 'メールを送りました', message: '控えは、メールアプリの送信済みに残ります。' },
     saved: {
       title: '下書きに保存しました',
       message: 'まだ送っていません。メールアプリの下書きから送れます。',
@@ -92,9 +90,7 @@ export const share = {
     },
     missingPhotosTitle: '写真{{photos}}枚が見つかりませんでした',
     missingPhotos: 'PDFでは、その場所に「見つかりません」と表示しています。',
-    singleFile: 'PDF 1通',
     part: '{{partNumber}}通目',
-    pendingParts: 'あと{{partCount}}通あります',
     pending: 'これから',
     nextPart: '{{partNumber}}通目を送る',
     resend: 'もう一度送る',

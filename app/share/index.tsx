@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BuildProgress } from '../../src/components/share/BuildProgress';
+import { DeliveryActions } from '../../src/components/share/DeliveryActions';
+import { DeliveryResult } from '../../src/components/share/DeliveryResult';
+import { OversizeChoiceList } from '../../src/components/share/OversizeChoiceList';
+import { SendActions } from '../../src/components/share/SendActions';
+import { ShareFields } from '../../src/components/share/ShareFields';
+import { Button } from '../../src/components/ui/Button';
+import { StackScreen } from '../../src/components/ui/StackScreen';
+import { useShareFlow } from '../../src/state/useShareFlow';
+import { useShareForm } from '../../src/state/useShareForm';
+import { useUnsentPartsGuard } from '../../src/state/useUnsentPartsGuard';
+import type { ShareChannel } from '../../src/types/share';
+
+/**
+ * Share Records. Its steps replace the body instead of opening dialogs, because iOS cannot present
+ * the mail composer while a modal is closing.
+ */
+export default function ShareScreen(): ReactElement {
+  const { t } = useTranslation();
+  const form = useShareForm();
+  const flow = useShareFlow();
+  const { step, progress } = flow;
+  useUnsentPartsGuard(step);
+
+  function sendReport(channel: ShareChannel): void {
+    const request = form.submitForm(channel);
+    if (request) flow.startSharing(request);
+  }
+
+  function renderBody(): ReactNode {
+    if (progress) return <BuildProgress progress={progress} onCancel={flow.cancelBuild} />;
+    if (!step) return <ShareFields form={form} />;
+    if (step.kind === 'delivered') return <DeliveryResult step={step} />;
+    return <OversizeChoiceList step={step} flow={flow} onChangeContent={form.changeContent} />;
+  }
+
+  // The footer stays during a build, so that the second tap of a double tap cannot reach キャンセル.
+  function renderFooter(isBusy: boolean): ReactNode {
+    if (!step) return <SendActions isDisabled={isBusy} onSend={sendReport} />;
+    if (step.kind === 'delivered') {
+      return <DeliveryActions step={step} isDisabled={isBusy} onSendPart={flow.sendPart} />;
+    }
+    return (
+      <Button
+        label={t('share.oversize.changeOptions')}
+        variant="secondary"
+        size="large"
+        isDisabled={isBusy}
+        onPress={flow.returnToOptions}
+      />
+    );
+  }
+
+  return (
+    <StackScreen title={t('share.title')} footer={renderFooter(progress !== null)}>
+      {renderBody()}
+    </StackScreen>
+  );
+}

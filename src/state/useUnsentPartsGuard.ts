@@ -1,0 +1,25 @@
+import { t } from '../i18n';
+import type { ShareStep } from '../types/shareStep';
+import { showDialog } from './dialog';
+import { useLeaveGuard } from './navigation';
+
+function hasUnsentParts(step: ShareStep | null): boolean {
+  if (step === null || step.part.partCount === 1) return false;
+  const isDelivered = step.kind === 'delivered' && step.status !== 'cancelled';
+  return !isDelivered || step.part.partNumber < step.part.partCount;
+}
+
+async function confirmStop(): Promise<boolean> {
+  const actionId = await showDialog({
+    title: t('share.leave.title'),
+    message: t('share.leave.message'),
+    actions: [{ id: 'stop', label: t('share.leave.confirm'), variant: 'danger' }],
+    dismissLabel: t('share.leave.continue'),
+  });
+  return actionId === 'stop';
+}
+
+/** Asks before leaving a split report that is partly sent, because it cannot be resumed. */
+export function useUnsentPartsGuard(step: ShareStep | null): void {
+  useLeaveGuard(hasUnsentParts(step), confirmStop);
+}
