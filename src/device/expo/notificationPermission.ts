@@ -18,7 +18,7 @@ export const CHANNEL_ID = 'reminders';
 export async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await setNotificationChannelAsync(CHANNEL_ID, {
-    name: t('common.appName'),
+    name: t('reminders.title'),
     importance: AndroidImportance.HIGH,
   });
 }

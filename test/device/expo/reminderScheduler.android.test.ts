@@ -49,7 +49,7 @@ test('creates a high-importance channel with a Japanese name when it schedules',
   await createReminderScheduler(CLOCK).scheduleNotification(REQUEST);
 
   expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith('reminders', {
-    name: 'てあて日和',
+    name: '予定と通知',
     importance: Notifications.AndroidImportance.HIGH,
   });
 });
