@@ -1,7 +1,7 @@
 import { openAppDatabase } from '../src/database/database';
 import { readSettings } from '../src/database/settings';
 import type { AppDependencies } from '../src/services/dependencies';
-import type { PreviewOptions } from './automation';
+import type { PreviewControls, PreviewOptions } from './automation';
 import { CONDITIONS } from './conditions';
 import { enableAutosave, restoreState } from './persistence';
 import { SCENARIO_PARAMETER } from './scenarioParameter';
@@ -9,8 +9,7 @@ import { parseScenarioName, SCENARIOS } from './scenarios';
 import { createBrowserDevice } from './standIns/browserDevice';
 
 /** Starts from the scenario that the URL names, or else from the state that the browser stored. */
-export async function createPreviewDependencies(): Promise<AppDependencies> {
-  const { fixedTime, conditions = [], sql }: PreviewOptions = window.previewOptions ?? {};
+async function startPreview({ fixedTime, sql = '' }: PreviewOptions): Promise<PreviewControls> {
   const scenarioName = parseScenarioName(SCENARIO_PARAMETER);
   const device = createBrowserDevice(fixedTime);
   if (!scenarioName) await restoreState(device);
@@ -19,16 +18,21 @@ export async function createPreviewDependencies(): Promise<AppDependencies> {
   const saveState = enableAutosave(dependencies);
   if (scenarioName) {
     await SCENARIOS[scenarioName](dependencies);
-    await dependencies.database.write((executor) => executor.execute(sql ?? ''));
+    await dependencies.database.write((executor) => executor.execute(sql));
   }
 
   const { isOnboardingComplete } = await dependencies.database.read(readSettings);
   device.reminderScheduler.permissionStatus = isOnboardingComplete ? 'granted' : 'undetermined';
-  window.previewControls = {
-    dependencies,
-    applyCondition: (name) => CONDITIONS[name](dependencies),
-    saveState,
-  };
-  conditions.forEach(window.previewControls.applyCondition);
-  return dependencies;
+  return { dependencies, applyCondition: (name) => CONDITIONS[name](dependencies), saveState };
+}
+
+export async function createPreviewDependencies(): Promise<AppDependencies> {
+  const options = window.previewOptions ?? {};
+  window.previewControls = await startPreview(options).catch((error: unknown) => {
+    // The app's error screen does not show the cause.
+    console.error('The preview failed to start. Open ?scenario=empty to reset it.', error);
+    throw error;
+  });
+  options.conditions?.forEach(window.previewControls.applyCondition);
+  return window.previewControls.dependencies;
 }

@@ -4,3 +4,7 @@ export const DEFAULT_PREVIEW_PORT = 8082;
 export function getPrintServerPort(previewPort: number): number {
   return previewPort + 1000;
 }
+
+export function getPrintServerUrl(previewPort: number): string {
+  return `http://127.0.0.1:${getPrintServerPort(previewPort)}/`;
+}

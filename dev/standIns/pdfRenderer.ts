@@ -1,9 +1,9 @@
 import type { FileStore } from '../../src/device/fileStore';
 import type { PdfRenderer } from '../../src/device/pdfRenderer';
-import { getPrintServerPort } from '../ports';
+import { getPrintServerUrl } from '../ports';
 
 export function createPrintServerRenderer(fileStore: FileStore): PdfRenderer {
-  const printUrl = `http://127.0.0.1:${getPrintServerPort(Number(window.location.port))}/`;
+  const printUrl = getPrintServerUrl(Number(window.location.port));
   return {
     usesCssPageMargins: true,
     renderPdf: async (html, { destination }) => {

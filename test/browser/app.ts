@@ -85,13 +85,11 @@ export class PreviewApp {
 
 async function loadPage(page: Page, url: string): Promise<void> {
   await page.goto(url);
-  await page.waitForFunction(
-    () => 'previewControls' in window && document.body.innerText !== '',
-    null,
-    {
-      timeout: 0,
-    },
-  );
+  await page.waitForFunction(() => document.body.innerText !== '', null, { timeout: 0 });
+  if (!(await page.evaluate(() => 'previewControls' in window))) {
+    const messages = (await page.consoleMessages()).map((message) => message.text());
+    throw new Error(`The preview failed to start at ${url}: ${messages.join('\n')}`);
+  }
   await waitUntilStable(page);
 }
 
