@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Backup } from '../../types/backup';
+import { EmptyState } from '../ui/EmptyState';
+import { ScrollContent } from '../ui/ScrollContent';
+import { FileSizeCard } from './FileSizeCard';
+import { MissingPhotosNotice } from './MissingPhotosNotice';
+import { UnencryptedWarning } from './UnencryptedWarning';
+
+interface BackupResultProps {
+  stepName: 'ready' | 'shared';
+  backup: Backup;
+}
+
+/** A finished backup file, before the share sheet (`ready`) or after it (`shared`). */
+export function BackupResult({ stepName, backup }: BackupResultProps): ReactElement {
+  const { t } = useTranslation();
+  const isReady = stepName === 'ready';
+  return (
+    <ScrollContent key={stepName}>
+      <EmptyState
+        icon={isReady ? 'checkmark' : 'help'}
+        title={t(`backup.${stepName}.title`)}
+        message={t(`backup.${stepName}.message`)}
+      />
+      <FileSizeCard caption={t('backup.size')} bytes={backup.bytes} counts={backup.counts} />
+      {isReady && <MissingPhotosNotice photoCount={backup.missingPhotoCount} operation="backup" />}
+      {isReady && <UnencryptedWarning />}
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,107 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { MINUTE_MS } from '../domain/time';
+import { t } from '../i18n';
+import { createBackup } from '../services/backup/createBackup';
+import { shareBackup } from '../services/backup/shareBackup';
+import { discardFile } from '../services/exportFiles';
+import type { Backup } from '../types/backup';
+import type { StoredFile } from '../types/file';
+import { useDependencies } from './dependencies';
+import { showDialog } from './dialog';
+import { useLeaveGuard } from './navigation';
+import { useUpdateSettings } from './settings';
+import { showToast } from './toast';
+import { useAction } from './useAction';
+import { useCancellableTask, type TaskStatus } from './useCancellableTask';
+
+/** An export expires 24 hours after it was written, and Android needs that time after sharing. */
+const MAX_UNSHARED_AGE_MS = 6 * 60 * MINUTE_MS;
+
+type BackupStep = { name: 'overview' } | { name: 'ready' | 'shared'; backup: Backup };
+
+interface BackupFlow {
+  step: BackupStep;
+  taskStatus: TaskStatus | null;
+  isSharing: boolean;
+  startBackup: () => void;
+  cancelBackup: () => void;
+  shareFile: (backup: Backup) => void;
+  confirmSaved: (backup: Backup) => void;
+  denySaved: () => void;
+}
+
+async function confirmLeave(state: 'creating' | 'ready' | 'shared'): Promise<boolean> {
+  const actionId = await showDialog({
+    title: t(`backup.leave.${state}.title`),
+    message: t(`backup.leave.${state}.message`),
+    actions: [{ id: 'leave', label: t(`backup.leave.${state}.confirm`), variant: 'danger' }],
+    dismissLabel: t('backup.leave.stay'),
+  });
+  return actionId === 'leave';
+}
+
+/** Builds a backup, hands it to the share sheet, and counts it once the user says it was saved. */
+export function useBackupFlow(): BackupFlow {
+  const dependencies = useDependencies();
+  const updateSettings = useUpdateSettings();
+  const { status, runTask, cancelTask } = useCancellableTask();
+  const [step, setStep] = useState<BackupStep>({ name: 'overview' });
+  const unsharedFileRef = useRef<StoredFile | null>(null);
+
+  useLeaveGuard(status !== null || step.name !== 'overview', () =>
+    confirmLeave(step.name === 'overview' ? 'creating' : step.name),
+  );
+  useEffect(
+    () => () => {
+      if (unsharedFileRef.current) void discardFile(dependencies, unsharedFileRef.current);
+    },
+    [dependencies],
+  );
+
+  const [startBackup] = useAction(async () => {
+    const backup = await runTask((control) => createBackup(dependencies, control));
+    if (!backup) return;
+    unsharedFileRef.current = backup.file;
+    setStep({ name: 'ready', backup });
+  });
+
+  const [shareFile, isSharing] = useAction(async (backup: Backup) => {
+    unsharedFileRef.current = null;
+    if (dependencies.clock.getCurrentTime() - backup.createdAt > MAX_UNSHARED_AGE_MS) {
+      await discardFile(dependencies, backup.file);
+      setStep({ name: 'overview' });
+      startBackup();
+      return;
+    }
+    try {
+      await shareBackup(dependencies, backup);
+      setStep({ name: 'shared', backup });
+    } catch (error) {
+      setStep({ name: 'overview' });
+      throw error;
+    }
+  });
+
+  const [confirmSaved] = useAction(async (backup: Backup) => {
+    await updateSettings({ lastBackupAt: backup.createdAt });
+    setStep({ name: 'overview' });
+    showToast({ message: t('backup.shared.savedToast') });
+  });
+
+  function denySaved(): void {
+    setStep({ name: 'overview' });
+    showToast({ message: t('backup.shared.notSavedToast') });
+  }
+
+  return {
+    step,
+    taskStatus: status,
+    isSharing,
+    startBackup,
+    cancelBackup: cancelTask,
+    shareFile,
+    confirmSaved,
+    denySaved,
+  };
+}
