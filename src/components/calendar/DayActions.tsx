@@ -21,7 +21,7 @@ export function DayActions({ localDate }: { localDate: LocalDate }): ReactElemen
       <Button
         label={t('reminders.add')}
         variant="secondary"
-        size="large"
+
         icon="add"
         onPress={() => router.push(`/reminder-form?date=${localDate}`)}
       />
@@ -31,7 +31,7 @@ export function DayActions({ localDate }: { localDate: LocalDate }): ReactElemen
     <ButtonRow>
       <Button
         label={t('common.newRecord')}
-        size="large"
+
         icon="add"
         onPress={() => startRecord({ date: localDate })}
       />
@@ -39,7 +39,7 @@ export function DayActions({ localDate }: { localDate: LocalDate }): ReactElemen
         <Button
           label={t('calendar.addDose')}
           variant="secondary"
-          size="large"
+
           icon="water-outline"
           onPress={() => router.push(`/dose-form?date=${localDate}`)}
         />

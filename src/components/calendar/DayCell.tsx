@@ -61,10 +61,11 @@ const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
     minWidth: 0,
-    minHeight: 54,
+    minHeight: 52,
     alignItems: 'center',
     gap: 1,
-    paddingVertical: 2,
+    paddingTop: 2,
+    paddingBottom: 1,
     borderRadius: RADIUS.input,
     borderWidth: 1,
   },

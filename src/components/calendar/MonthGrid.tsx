@@ -5,6 +5,7 @@ import type { ColorName } from '../../constants/colors';
 import { SPACING } from '../../constants/layout';
 import { buildMonthGrid, DAYS_PER_WEEK } from '../../domain/calendarGrid';
 import { formatWeekday } from '../../domain/dateFormat';
+import { useColors } from '../../state/theme';
 import type { DaySummary } from '../../types/day';
 import type { LocalDate } from '../../types/time';
 import { AppText } from '../ui/AppText';
@@ -22,9 +23,10 @@ interface MonthGridProps {
 
 /** The days of `selectedDate`'s month, under the weekday names. */
 export function MonthGrid({ selectedDate, summaries, onSelect }: MonthGridProps): ReactElement {
+  const colors = useColors();
   return (
     <View>
-      <View aria-hidden style={[styles.week, styles.weekdays]}>
+      <View aria-hidden style={styles.weekdays}>
         {Array.from({ length: DAYS_PER_WEEK }, (_, weekdayIndex) => (
           <AppText
             key={weekdayIndex}
@@ -38,7 +40,7 @@ export function MonthGrid({ selectedDate, summaries, onSelect }: MonthGridProps)
         ))}
       </View>
       {buildMonthGrid(selectedDate).map((week, weekIndex) => (
-        <View key={weekIndex} style={styles.week}>
+        <View key={weekIndex} style={[styles.week, { borderTopColor: colors.hairline }]}>
           {week.map((localDate, weekdayIndex) => (
             <View key={weekdayIndex} style={styles.column}>
               {localDate !== null && (
@@ -58,7 +60,7 @@ export function MonthGrid({ selectedDate, summaries, onSelect }: MonthGridProps)
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row' },
-  weekdays: { paddingBottom: SPACING.xs },
+  week: { flexDirection: 'row', borderTopWidth: 1 },
+  weekdays: { flexDirection: 'row', paddingBottom: SPACING.xs },
   column: { flex: 1 },
 });

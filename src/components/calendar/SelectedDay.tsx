@@ -6,10 +6,10 @@ import { useToday } from '../../state/time';
 import type { DaySummary } from '../../types/day';
 import type { LocalDate } from '../../types/time';
 import { DayLogRows } from '../days/DayLogRows';
-import { EmptyDayCard } from '../days/EmptyDayCard';
 import { Section } from '../ui/Section';
 import { Tag } from '../ui/Tag';
 import { DayActions } from './DayActions';
+import { EmptyDayCard } from './EmptyDayCard';
 import { OccurrenceRows } from './OccurrenceRows';
 
 interface SelectedDayProps {

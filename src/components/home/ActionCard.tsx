@@ -33,7 +33,11 @@ export function ActionCard({
       label={label}
       hint={description}
       onPress={onPress}
-      titleProps={{ variant: 'headline', color: isPrimary ? 'onAccent' : 'text' }}
+      titleProps={{
+        variant: 'headline',
+        color: isPrimary ? 'onAccent' : 'text',
+        maxFontSizeMultiplier: 1.6,
+      }}
       style={[
         isPrimary
           ? { boxShadow: `0 6px 16px ${colors.strongShadow}` }

@@ -58,5 +58,5 @@ export function HomeHeader(): ReactElement {
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: GUTTER, paddingBottom: SPACING.lg },
   date: { letterSpacing: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: 7, marginTop: SPACING.md },
+  figures: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.md },
 });

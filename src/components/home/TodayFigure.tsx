@@ -33,7 +33,7 @@ export function TodayFigure({ caption, value, unit = '' }: TodayFigureProps): Re
       ) : (
         <Figure value={String(value)} unit={unit} />
       )}
-      <AppText variant="caption" color="headerTextSecondary">
+      <AppText variant="caption" maxFontSizeMultiplier={1.6} color="headerTextSecondary">
         {caption}
       </AppText>
     </View>
@@ -42,10 +42,10 @@ export function TodayFigure({ caption, value, unit = '' }: TodayFigureProps): Re
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
+    flex: 1,
     minHeight: 74,
     justifyContent: 'space-between',
-    paddingHorizontal: SPACING.md,
+    paddingLeft: SPACING.md,
     paddingVertical: 10,
     borderRadius: RADIUS.card,
     borderWidth: 1,

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../state/time';
 import { DayLogRows } from '../days/DayLogRows';
-import { EmptyDayCard } from '../days/EmptyDayCard';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
 import { Section } from '../ui/Section';
 
 /** Today's records and doses. */
@@ -15,7 +16,14 @@ export function TodaySection(): ReactElement {
       <DayLogRows
         localDate={today}
         emptyContent={
-          <EmptyDayCard title={t('home.emptyTitle')} message={t('home.emptyMessage')} />
+          <Card>
+            <EmptyState
+              size="compact"
+              icon="leaf-outline"
+              title={t('home.emptyTitle')}
+              message={t('home.emptyMessage')}
+            />
+          </Card>
         }
       />
     </Section>

@@ -20,6 +20,6 @@ export const calendar = {
   emptyPast: 'この日の記録はありません',
   emptyPastMessage: 'あとから書き足すこともできます。',
   emptyFuture: 'この日の予定はありません',
-  emptyFutureMessage: '受診や交換の日を、前もってお知らせできます。',
+  emptyFutureMessage: '受診や交換の日をお知らせできます。',
   addDose: '投与を追加',
 } as const;

@@ -10,5 +10,5 @@ export const home = {
   previousSites: '前回の部位：{{sites}}',
   firstRecord: '部位と痛みを選ぶだけで残せます',
   emptyTitle: '今日の記録はまだありません',
-  emptyMessage: '手当てが落ち着いたときで大丈夫です。',
+  emptyMessage: '手当てが落ち着いてからで大丈夫です。',
 } as const;

@@ -16,6 +16,11 @@ const LONGEST_TEXT = `${buildDoseSql('お風呂のあとに使用。'.repeat(20)
 
 const HOME_STATES: ScreenState[] = [
   { name: 'home', scenario: 'sample' },
+  {
+    name: 'home-scrolled',
+    scenario: 'sample',
+    steps: (app) => app.getControl('9:40の投与').scrollIntoViewIfNeeded(),
+  },
   { name: 'home-partner-off', scenario: 'sample', sql: `${PARTNER_OFF} DELETE FROM dose_logs;` },
   { name: 'home-empty', scenario: 'onboarded', sql: PARTNER_OFF },
   { name: 'home-loading', scenario: 'onboarded', sql: PARTNER_ON, conditions: ['slowRead'] },

@@ -6,11 +6,11 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 
-/** Stands in for a day's rows. It is as tall as one row, so the actions near it stay in view. */
+/** Shown for a day with no rows. It is short, so that the buttons under it stay in view. */
 export function EmptyDayCard({ title, message }: { title: string; message: string }): ReactElement {
   return (
     <Card style={styles.card}>
-      <IconTile name="leaf-outline" size={52} isRound />
+      <IconTile name="leaf-outline" />
       <View style={styles.text}>
         <AppText variant="controlStrong">{title}</AppText>
         <AppText variant="caption" color="textSecondary">
@@ -22,6 +22,6 @@ export function EmptyDayCard({ title, message }: { title: string; message: strin
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', minHeight: 94, padding: SPACING.md },
-  text: { flex: 1, gap: 2 },
+  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+  text: { flex: 1 },
 });
