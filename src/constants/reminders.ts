@@ -12,3 +12,6 @@ export const REMINDER_KIND_ICONS = {
   dressing: 'layers-outline',
   other: 'notifications-outline',
 } as const satisfies Record<ReminderKind, string>;
+
+/** Calendar shows the older ones. */
+export const MAX_LISTED_PAST_REMINDERS = 20;

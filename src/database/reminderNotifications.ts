@@ -2,16 +2,12 @@ import type { SqlExecutor } from '../device/sqlite';
 import type { ReminderNotification } from '../types/reminder';
 import type { LocalDate } from '../types/time';
 
-/** Returns the notifications with a `fireAt` before `epochMs`. */
-export function readNotificationsBefore(
-  sql: SqlExecutor,
-  epochMs: number,
-): Promise<ReminderNotification[]> {
+/** Returns the pending and the recently fired notifications. */
+export function readNotifications(sql: SqlExecutor): Promise<ReminderNotification[]> {
   return sql.getAll<ReminderNotification>(
     `SELECT notification_id AS notificationId, reminder_id AS reminderId, due_date AS dueDate,
        fire_at AS fireAt
-     FROM reminder_notifications WHERE fire_at < ?`,
-    [epochMs],
+     FROM reminder_notifications`,
   );
 }
 

@@ -29,7 +29,7 @@ export function resolveFireTime(
   return dueMs >= earliestFireAt ? { fireAt: dueMs, isFallback: true } : null;
 }
 
-export function isNotified(
+function isNotified(
   firedNotifications: readonly ReminderNotification[],
   reminderId: number,
   dueAt: WallTime,

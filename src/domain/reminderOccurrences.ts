@@ -29,11 +29,6 @@ export function findLastDueTime(
   return addWallMinutes(time, -minutesSinceLast);
 }
 
-/** Returns the first occurrence after `time`, or null if a one-off reminder is past. */
-export function findNextDueTime(recurrence: Recurrence, time: WallTime): WallTime | null {
-  return listNextDueTimes(recurrence, time, 1)[0] ?? null;
-}
-
 /** Returns the first `limit` occurrences after `time`, earliest first. */
 export function listNextDueTimes(
   recurrence: Recurrence,

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import { MAX_PENDING_NOTIFICATIONS } from '../constants/reminders';
 import {
   deleteNotificationsDueBefore,
-  readNotificationsBefore,
+  readNotifications,
   replaceNotificationsFrom,
 } from '../database/reminderNotifications';
 import { readUpcomingReminders, updateReminderUnscheduled } from '../database/reminders';
@@ -55,10 +55,11 @@ async function runSync({ database, clock, reminderScheduler }: AppDependencies):
   const pendingNotifications = await reminderScheduler.listPendingNotifications();
   const now = getCurrentWallTime(clock);
   const earliestFireAt = clock.getCurrentTime() + MIN_SCHEDULE_LEAD_MS;
-  const { reminders, dueNotifications } = await database.read(async (sql) => ({
+  const { reminders, notifications } = await database.read(async (sql) => ({
     reminders: await readUpcomingReminders(sql, now),
-    dueNotifications: await readNotificationsBefore(sql, earliestFireAt),
+    notifications: await readNotifications(sql),
   }));
+  const dueNotifications = notifications.filter(({ fireAt }) => fireAt < earliestFireAt);
 
   // A due notification that is still pending is about to be delivered, or Android has delayed it.
   // It cannot be scheduled again, so it is left alone.
@@ -90,4 +91,8 @@ async function runSync({ database, clock, reminderScheduler }: AppDependencies):
  */
 export function syncReminders(dependencies: AppDependencies): Promise<void> {
   return syncQueue.runExclusive(() => runSync(dependencies));
+}
+
+export function waitForReminderSync(): Promise<void> {
+  return syncQueue.waitForUnlock();
 }

@@ -1,5 +1,7 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
+import type { PermissionStatus } from '../device/reminderScheduler';
+import { getReminderOverview, type ReminderOverview } from '../services/getReminderOverview';
 import { listUpcomingOccurrences } from '../services/reminderOccurrences';
 import type { ReminderOccurrence } from '../types/reminder';
 import { useServiceQuery } from './queries';
@@ -13,5 +15,20 @@ export function useNextReminderQuery(): UseQueryResult<ReminderOccurrence | null
     ['nextReminder', useCurrentTime()],
     async (dependencies) => (await listUpcomingOccurrences(dependencies))[0] ?? null,
     MINUTE_QUERY_OPTIONS,
+  );
+}
+
+export function useReminderOverviewQuery(): UseQueryResult<ReminderOverview> {
+  return useServiceQuery(
+    ['reminderOverview', useCurrentTime()],
+    getReminderOverview,
+    MINUTE_QUERY_OPTIONS,
+  );
+}
+
+/** The sync on each foreground refreshes it, so it follows a change in the system settings. */
+export function usePermissionStatusQuery(): UseQueryResult<PermissionStatus> {
+  return useServiceQuery(['notificationPermission'], ({ reminderScheduler }) =>
+    reminderScheduler.getPermissionStatus(),
   );
 }

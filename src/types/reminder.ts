@@ -3,7 +3,8 @@ import type { LocalDate, WallTime } from './time';
 export type ReminderKind = 'clinic' | 'dressing' | 'other';
 export type LeadMinutes = 0 | 60 | 1440 | 2880;
 export type RepeatInterval = 'none' | 'daily' | 'weekly';
-export type ReminderState = 'scheduled' | 'fired' | 'past' | 'unscheduled';
+/** The state of a reminder that is not past. */
+export type UpcomingState = 'scheduled' | 'fired' | 'unscheduled';
 
 export interface ReminderInput {
   title: string;
@@ -26,8 +27,10 @@ export interface ReminderOccurrence {
   dueAt: WallTime;
 }
 
-export interface ReminderListItem extends ReminderOccurrence {
-  state: ReminderState;
+export interface UpcomingReminder extends ReminderOccurrence {
+  state: UpcomingState;
+  /** The lead time in effect: 0 if the notice time passed before it could be scheduled. */
+  leadMinutes: LeadMinutes;
 }
 
 /** A notification that the system accepted for the occurrence on `dueDate`. */

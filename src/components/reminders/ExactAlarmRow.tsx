@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDependencies } from '../../state/dependencies';
+import { showError } from '../../state/dialog';
+import { CardRow } from '../ui/CardRow';
+
+/** Opens Android's exact-alarm permission. It always shows there: its status cannot be queried. */
+export function ExactAlarmRow(): ReactNode {
+  const { t } = useTranslation();
+  const { openExactAlarmSettings } = useDependencies().systemSettings;
+  if (!openExactAlarmSettings) return null;
+  return (
+    <CardRow
+      icon="alarm-outline"
+      label={t('reminders.exactAlarm.label')}
+      description={t('reminders.exactAlarm.description')}
+      onPress={() => void openExactAlarmSettings().catch(showError)}
+    />
+  );
+}
