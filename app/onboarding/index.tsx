@@ -10,6 +10,7 @@ import { Button } from '../../src/components/ui/Button';
 import { Screen } from '../../src/components/ui/Screen';
 import { GUTTER, SPACING } from '../../src/constants/layout';
 import { requestNotificationPermission } from '../../src/services/requestNotificationPermission';
+import { useDeletionRecovery } from '../../src/state/dataDeletion';
 import { useServiceMutation } from '../../src/state/queries';
 import { useUpdateSettings } from '../../src/state/settings';
 import { useAction } from '../../src/state/useAction';
@@ -27,6 +28,7 @@ export default function OnboardingScreen(): ReactElement {
   const { name, icon } = STEPS[stepIndex];
   const requestPermission = useServiceMutation(requestNotificationPermission);
   const updateSettings = useUpdateSettings();
+  useDeletionRecovery();
 
   const [allowNotifications, isRequesting] = useAction(async () => {
     await requestPermission();

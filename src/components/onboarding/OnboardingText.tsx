@@ -1,13 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
+import { Footnote } from '../settings/Footnote';
 import { AppText } from '../ui/AppText';
 import { FadeIn } from '../ui/FadeIn';
-import { Icon } from '../ui/Icon';
 
-export type OnboardingStepName = 'privacy' | 'notifications' | 'partnerProduct';
+type OnboardingStepName = 'privacy' | 'notifications' | 'partnerProduct';
 
 /** A step's heading, message and footnote. The heading is announced, since the route stays. */
 export function OnboardingText({ stepName }: { stepName: OnboardingStepName }): ReactElement {
@@ -25,12 +25,7 @@ export function OnboardingText({ stepName }: { stepName: OnboardingStepName }): 
         {title}
       </AppText>
       <AppText color="textSecondary">{t(`onboarding.${stepName}.message`)}</AppText>
-      <View style={styles.note}>
-        <Icon name="information-circle-outline" size={18} />
-        <AppText variant="caption" color="textSecondary">
-          {t(`onboarding.${stepName}.note`)}
-        </AppText>
-      </View>
+      <Footnote text={t(`onboarding.${stepName}.note`)} />
     </FadeIn>
   );
 }
@@ -39,5 +34,4 @@ const styles = StyleSheet.create({
   text: { gap: 10, paddingHorizontal: 28, paddingTop: 28, paddingBottom: SPACING.lg },
   eyebrow: { letterSpacing: 1.5 },
   title: { fontSize: 29, lineHeight: 42 },
-  note: { flexDirection: 'row', gap: 6, marginTop: SPACING.xs },
 });

@@ -1,1 +1,40 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'アプリの設定',
+  sections: { care: 'ケア', appearance: '表示', data: 'データ' },
+  partnerProduct: '提携企業の治療薬を使用中',
+  themes: { system: '端末に合わせる', light: 'ライト', dark: 'ダーク' },
+  backup: { label: 'バックアップ', last: '前回 {{date}}', never: '未作成' },
+  doctorEmail: {
+    label: '医師のメールアドレス',
+    title: 'いつもの送り先',
+    heading: '宛先の入力を省けます',
+    message: '記録をメールで送るとき、このアドレスがはじめから宛先に入ります。',
+    note: '自動で送られることはありません。登録をやめるときは、空欄にして保存してください。',
+    placeholder: 'doctor@example.com',
+    saved: 'メールアドレスを保存しました',
+    cleared: 'メールアドレスは登録されていません',
+  },
+  deleteAll: {
+    label: 'すべてのデータを削除',
+    title: 'データの削除',
+    heading: '削除すると、元に戻せません',
+    items: {
+      records: '記録と写真、書きかけの記録',
+      doses: '投与の記録',
+      dressings: '被覆材と在庫',
+      reminders: '予定と通知',
+      settings: '医師のメールアドレスなどの設定',
+    },
+    note: '送ったPDFや、アプリの外に保存したバックアップは削除されません。',
+    backup: '先にバックアップを作る',
+    field: '確認のことば',
+    fieldHint: '「削除」と入力してください',
+    confirmationWord: '削除',
+    mismatch: '削除するには、漢字で「削除」と入力してください。',
+    deleting: '削除しています',
+    done: 'すべてのデータを削除しました',
+    incompleteTitle: '一部のファイルが残っています',
+    incomplete:
+      '記録は削除しました。残りを削除するため、この画面のままアプリをいったん終了して、もう一度開いてください。',
+  },
+} as const;
