@@ -19,6 +19,13 @@ function findGroup(site: BodySite | undefined): BodySiteGroup {
   );
 }
 
+/** Keeps left and right on separate lines, so that they are not mistaken for each other. */
+function splitBySide(sites: readonly BodySite[]): BodySite[][] {
+  const rightSites = sites.filter((site) => site.startsWith('right_'));
+  const otherSites = sites.filter((site) => !rightSites.includes(site));
+  return rightSites.length > 0 ? [otherSites, rightSites] : [otherSites];
+}
+
 /** A labelled chip for every site, one group at a time, starting with the first selected site's. */
 export function BodySiteChips({ selectedSites, onSitePress }: BodySiteChipsProps): ReactElement {
   const { t } = useTranslation();
@@ -30,21 +37,23 @@ export function BodySiteChips({ selectedSites, onSitePress }: BodySiteChipsProps
         value={group}
         onChange={setGroup}
       />
-      <WrapRow>
-        {BODY_SITES_BY_GROUP[group].map((site) => (
-          <Chip
-            key={site}
-            label={t(`body.sites.${site}`)}
-            isSelected={selectedSites.includes(site)}
-            onPress={() => onSitePress(site)}
-            style={styles.chip}
-          />
-        ))}
-      </WrapRow>
+      {splitBySide(BODY_SITES_BY_GROUP[group]).map((sites) => (
+        <WrapRow key={sites[0]}>
+          {sites.map((site) => (
+            <Chip
+              key={site}
+              label={t(`body.sites.${site}`)}
+              isSelected={selectedSites.includes(site)}
+              onPress={() => onSitePress(site)}
+              style={[styles.chip, { minWidth: sites.length % 3 === 0 ? '30%' : '22%' }]}
+            />
+          ))}
+        </WrapRow>
+      ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, minWidth: '30%', paddingHorizontal: 6 },
+  chip: { flexGrow: 1, paddingHorizontal: 6 },
 });

@@ -74,7 +74,7 @@ export function LevelChart({ levels, period, getDotColor }: LevelChartProps): Re
           ))}
           {chart.dateTicks.map(({ localDate, x, anchor }) => (
             <Text key={localDate} x={x} y={HEIGHT - 6} textAnchor={anchor} {...labelProps}>
-              {formatDate(localDate, anchor === 'middle' ? localDate : period.endDate)}
+              {formatDate(localDate, localDate)}
             </Text>
           ))}
         </Svg>

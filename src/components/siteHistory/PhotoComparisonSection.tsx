@@ -12,6 +12,7 @@ import type { BodySite } from '../../types/bodySite';
 import type { ComparisonSlot } from '../../types/siteHistory';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Section } from '../ui/Section';
@@ -97,17 +98,16 @@ export function PhotoComparisonSection({
             />
           ))}
         </View>
-        <View style={styles.row}>
+        <ButtonRow>
           {SLOTS.map((slot) => (
             <Button
               key={slot}
               label={t(`siteHistory.comparison.pick.${slot}`)}
               variant="secondary"
               onPress={() => openPicker(slot)}
-              style={styles.pickButton}
             />
           ))}
-        </View>
+        </ButtonRow>
       </Card>
     </Section>
   );
@@ -116,6 +116,5 @@ export function PhotoComparisonSection({
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
   row: { flexDirection: 'row', gap: 10 },
-  pickButton: { flex: 1, paddingHorizontal: SPACING.xs },
   onePhotoMessage: { flex: 1, alignSelf: 'center', paddingHorizontal: SPACING.xs },
 });

@@ -51,7 +51,7 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   segment: {
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.input,
     borderWidth: 1,

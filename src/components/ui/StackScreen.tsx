@@ -26,7 +26,13 @@ export function StackScreen({
   const header = (
     <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
       <Button label={t('common.back')} variant="pill" icon="chevron-back" onPress={navigateBack} />
-      <AppText variant="sectionTitle" role="heading" isCentered style={styles.title}>
+      <AppText
+        variant="sectionTitle"
+        role="heading"
+        maxFontSizeMultiplier={1.3}
+        isCentered
+        style={styles.title}
+      >
         {title}
       </AppText>
       {headerAction ?? <View style={styles.spacer} />}

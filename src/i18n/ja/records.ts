@@ -46,6 +46,6 @@ export const records = {
     zoomOut: '縮小',
     pan: { left: '左へ', up: '上へ', down: '下へ', right: '右へ' },
     sensitive: 'デリケートな写真',
-    sensitiveDescription: '一覧で隠し、PDFには選んだときだけ入れます',
+    sensitiveDescription: '一覧では隠します。\nPDFには選んだときだけ入ります。',
   },
 } as const;
