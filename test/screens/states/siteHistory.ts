@@ -1,0 +1,32 @@
+import type { ScreenState } from '../screenState';
+
+const ELBOW = { scenario: 'sample', path: '/sites/right_elbow' } as const;
+const KEEP_LATEST_RECORD = 'DELETE FROM records WHERE id < (SELECT max(id) FROM records)';
+
+export const states: ScreenState[] = [
+  { name: 'sites', scenario: 'sample', path: '/sites' },
+  { name: 'sites-empty', scenario: 'onboarded', path: '/sites' },
+  { name: 'site-history', scenario: 'sample', path: '/sites/left_knee' },
+  {
+    name: 'site-history-one-year',
+    scenario: 'sample',
+    path: '/sites/left_knee',
+    steps: (app) => app.pressControl('1年間'),
+  },
+  { name: 'site-history-records', ...ELBOW, steps: (app) => app.pressControl('記録の一覧') },
+  { name: 'site-history-portrait-and-landscape', ...ELBOW },
+  { name: 'site-history-one-record-and-photo', ...ELBOW, sql: KEEP_LATEST_RECORD },
+  { name: 'site-history-no-photo', ...ELBOW, sql: 'DELETE FROM photos' },
+  {
+    name: 'site-history-long-gap',
+    scenario: 'sample',
+    path: '/sites/left_sole',
+    steps: (app) => app.pressControl('30日間'),
+  },
+  { name: 'site-history-sensitive', scenario: 'sample', path: '/sites/buttocks' },
+  { name: 'site-history-no-record', scenario: 'onboarded', path: '/sites/back' },
+  { name: 'site-history-loading', ...ELBOW, conditions: ['slowRead'] },
+  { name: 'site-history-error', ...ELBOW, conditions: ['readFailure'] },
+  { name: 'site-history-ten-years', scenario: 'large', path: '/sites/left_knee' },
+  { name: 'site-photo-picker', scenario: 'sample', path: '/sites/left_knee/pick-photo?slot=newer' },
+];
