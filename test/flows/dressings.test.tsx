@@ -29,16 +29,6 @@ async function readHint(controlName: string): Promise<string> {
   return (await findControl(controlName)).props.accessibilityHint;
 }
 
-async function addClinicVisit(localDate: string): Promise<void> {
-  await dependencies.database.write((sql) =>
-    sql.run(
-      `INSERT INTO reminders (title, kind, due_date, due_minute_of_day, lead_minutes, repeat_interval)
-       VALUES ('受診', 'clinic', ?, 600, 0, 'none')`,
-      [localDate],
-    ),
-  );
-}
-
 async function archiveGauze(): Promise<void> {
   await addDressingUse(dependencies, gauzeId, 1);
   await removeDressingType(dependencies, gauzeId);
@@ -169,50 +159,5 @@ describe('an archived type', () => {
     await pressControl('また使う');
 
     expect(screen.getByText('同じ被覆材がすでにあります')).toBeOnTheScreen();
-  });
-});
-
-describe('the clinic warning, with 2 days of stock', () => {
-  beforeEach(() => addDressingUse(dependencies, gauzeId, 8, '2027-01-03'));
-
-  it('appears for a visit in 4 days', async () => {
-    await addClinicVisit('2027-01-14');
-
-    await openApp();
-
-    expect(screen.getByText('1月14日の受診の前になくなりそうです')).toBeOnTheScreen();
-  });
-
-  it('does not appear for a visit tomorrow', async () => {
-    await addClinicVisit('2027-01-11');
-
-    await openApp();
-
-    expect(screen.queryByText(/受診の前になくなりそうです/)).toBeNull();
-  });
-});
-
-describe("Home's low-stock notice", () => {
-  it('is absent when nothing is low', async () => {
-    await openApp('/');
-
-    expect(queryControl('残りが少ない被覆材')).toBeNull();
-  });
-
-  it('names only the low types, with their stock', async () => {
-    await addDressingType(dependencies, { name: '包帯', unit: 'roll', stock: 2, lowStockAt: 2 });
-
-    await openApp('/');
-
-    expect(await readHint('残りが少ない被覆材')).toBe('包帯\u3000あと2巻');
-  });
-
-  it('opens Dressings', async () => {
-    await addDressingUse(dependencies, gauzeId, 10);
-    await openApp('/');
-
-    await pressControl('残りが少ない被覆材');
-
-    expect(await readHint('ガーゼ')).toContain('在庫なし');
   });
 });

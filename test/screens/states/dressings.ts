@@ -76,6 +76,19 @@ export const states: ScreenState[] = [
       await app.pressControl('保存');
     },
   },
+  {
+    ...LIST,
+    name: 'dressings-recounted-after-shortage',
+    path: '/',
+    steps: async (app) => {
+      await pressControls('新しい記録', '痛み3', FOAM)(app);
+      await app.typeText('使った数', '9');
+      await pressControls('保存', '数え直す')(app);
+      await app.typeText('在庫', '40');
+      await app.pressControl('保存');
+      await app.waitForText('在庫を40枚にしました');
+    },
+  },
   { ...NEW_FORM, name: 'dressing-form-new' },
   { ...NEW_FORM, name: 'dressing-form-invalid', steps: pressControls('保存') },
   { ...NEW_FORM, name: 'dressing-form-discard', steps: pressControls('巻', '戻る') },
