@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium, PREVIEW_URL } from './dev/server/environment';
+import { getChromiumOptions } from './dev/server/chromium';
+import { PREVIEW_URL } from './dev/server/environment';
 
 export default defineConfig({
   testDir: 'test',
@@ -12,7 +13,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: getChromiumOptions(),
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'ja-JP',

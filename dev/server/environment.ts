@@ -1,7 +1,5 @@
 import path from 'node:path';
 
-import which from 'which';
-
 import { DEFAULT_PREVIEW_PORT } from '../ports';
 
 export const PREVIEW_DIRECTORY = path.resolve(__dirname, '..');
@@ -10,18 +8,6 @@ export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
 /** Keeps the Expo CLI from contacting Expo's servers. */
 export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-export function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!executablePath) {
-    throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH. Set CHROMIUM_PATH.`);
-  }
-  return executablePath;
-}
 
 export function printPreviewAddresses(): void {
   console.log(`Preview:          ${PREVIEW_URL}`);

@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 import { type Browser, chromium } from '@playwright/test';
 
 import { getPrintServerPort } from '../ports';
-import { findChromium } from './environment';
+import { getChromiumOptions } from './chromium';
 
 async function printHtml(browser: Browser, html: string): Promise<Buffer> {
   const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
@@ -30,7 +30,8 @@ export async function startPrintServer(previewPort: number): Promise<Server> {
     }
     response.setHeader('Access-Control-Allow-Origin', origin);
     // Launched on first use, so that the rest of the preview works without Chromium.
-    browser ??= chromium.launch({ executablePath: findChromium(), handleSIGTERM: false });
+    // Playwright's SIGTERM handler would keep this process from exiting.
+    browser ??= chromium.launch({ ...getChromiumOptions(), handleSIGTERM: false });
     const pdf = await printHtml(await browser, await text(request));
     response.writeHead(200, { 'Content-Type': 'application/pdf' }).end(pdf);
   }
