@@ -39,7 +39,11 @@ const HERMES_MESSAGE = 'Hermes does not implement this API.';
 
 const RESTRICTED_IMPORTS = [
   { name: 'expo/fetch', message: NETWORK_MESSAGE },
-  { name: 'expo-file-system/legacy', message: NETWORK_MESSAGE },
+  {
+    name: 'expo-file-system/legacy',
+    allowImportNames: ['deleteAsync', 'readDirectoryAsync'],
+    message: NETWORK_MESSAGE,
+  },
   { name: 'date-fns', message: 'Import each function from its subpath to keep the bundle small.' },
   { name: '@expo/vector-icons', message: 'Import the Ionicons subpath so that one font ships.' },
 ];

@@ -1,4 +1,7 @@
 import { Directory, Paths } from 'expo-file-system';
+// The current API lists and deletes a directory on the JavaScript thread, and ten years of photos
+// are 180,000 files. These two functions run off that thread.
+import { deleteAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { DiskFullError } from '../../domain/errors';
 import type { StorageDirectory, StoredFile } from '../../types/file';
@@ -30,10 +33,9 @@ function readMd5(storedFile: StoredFile): string {
   return md5;
 }
 
-function readFileNames(storageDirectory: StorageDirectory): string[] {
+async function readFileNames(storageDirectory: StorageDirectory): Promise<string[]> {
   const directory = resolveDirectory(storageDirectory);
-  // `list()` would allocate a native object and parse a URL for each file.
-  return directory.exists ? (directory.info().files ?? []) : [];
+  return directory.exists ? readDirectoryAsync(directory.uri) : [];
 }
 
 async function writeAtomically(file: StoredFile, bytes: Uint8Array): Promise<void> {
@@ -61,7 +63,7 @@ export const fileStore: FileStore = {
   resolveUri: (file) => resolveFile(file).uri,
   getFileInfo: (file) => runAsPromise(() => readFileInfo(file)),
   computeMd5: (file) => runAsPromise(() => readMd5(file)),
-  listFileNames: (directory) => runAsPromise(() => readFileNames(directory)),
+  listFileNames: readFileNames,
   readBytes: async (file) => resolveFile(file).bytes(),
   readHeader: (file, byteCount) =>
     runAsPromise(() => readByteRange(resolveFile(file), 0, byteCount)),
@@ -70,7 +72,7 @@ export const fileStore: FileStore = {
   moveFile: (source, destination) =>
     detectDiskFull(() => moveIntoStorage(resolveFile(source), destination)),
   deleteFile: (file) => runAsPromise(() => deleteIfPresent(resolveFile(file))),
-  clearDirectory: (directory) => runAsPromise(() => deleteIfPresent(resolveDirectory(directory))),
+  clearDirectory: (directory) => deleteAsync(resolveDirectory(directory).uri, { idempotent: true }),
   clearModuleCaches: () => runAsPromise(deleteModuleCaches),
   getAvailableBytes: () => runAsPromise(() => Paths.availableDiskSpace),
 };

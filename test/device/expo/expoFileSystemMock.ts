@@ -32,16 +32,12 @@ export class Directory {
     directories.add(this.uri);
   }
 
-  info(): { files: string[] } {
-    return { files: this.listUris().map((uri) => decodeURIComponent(uri.slice(this.uri.length))) };
-  }
-
   delete(): void {
     if (!directories.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
     this.listUris().forEach((uri) => files.delete(uri));
   }
 
-  private listUris(): string[] {
+  listUris(): string[] {
     return [...files.keys()].filter((uri) => uri.startsWith(this.uri));
   }
 }
@@ -127,6 +123,17 @@ export const Paths = {
   cache: new Directory(CACHE_URI),
   availableDiskSpace: 0,
 };
+
+export async function readDirectoryAsync(uri: string): Promise<string[]> {
+  return new Directory(uri)
+    .listUris()
+    .map((fileUri) => decodeURIComponent(fileUri.slice(uri.length)));
+}
+
+export async function deleteAsync(uri: string, { idempotent = false } = {}): Promise<void> {
+  const directory = new Directory(uri);
+  if (directory.exists || !idempotent) directory.delete();
+}
 
 export function addFile(uri: string, bytes: number[] = [1, 2, 3]): void {
   directories.add(new File(uri).parentDirectory.uri);

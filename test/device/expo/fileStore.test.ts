@@ -15,6 +15,7 @@ import {
 } from './expoFileSystemMock';
 
 jest.mock('expo-file-system', () => jest.requireActual('./expoFileSystemMock'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./expoFileSystemMock'));
 
 const PHOTO: StoredFile = { directory: 'photos', name: 'a.jpg' };
 const PHOTO_URI = `${DOCUMENT_URI}photos/a.jpg`;
