@@ -29,7 +29,7 @@ async function startDevServers(): Promise<void> {
       },
       {
         name: 'preview',
-        command: `expo start --port ${PREVIEW_PORT}`,
+        command: `expo start --localhost --port ${PREVIEW_PORT}`,
         cwd: PREVIEW_DIRECTORY,
         env: HEADLESS_ENVIRONMENT,
       },
