@@ -27,22 +27,26 @@ async function addToLatestDraft(
 }
 
 /**
- * Imports the result of a pick during which Android killed the process, and then clears the
- * module caches unless a draft may still need a copy in them. Resolves to true if there was such
- * a result. A photo whose import rejects stays pending in its draft, and the form offers a retry.
+ * Imports the result of a pick during which Android killed the process, and resolves to true if
+ * there was one. A photo whose import rejects stays pending in its draft, for a retry on the form.
  */
 export function recoverPendingPhotos(dependencies: AppDependencies): Promise<boolean> {
-  const { database, fileStore, photoPicker } = dependencies;
   return recoveryLock.runExclusive(async () => {
-    const photos = await photoPicker.getPendingPhotos();
+    const photos = await dependencies.photoPicker.getPendingPhotos();
     if (photos.length > 0) await addToLatestDraft(dependencies, photos);
-
-    const entries = await database.read(readDrafts);
-    if (entries.every(({ draft }) => draft?.pendingPhotos.length === 0)) {
-      await fileStore.clearModuleCaches();
-    }
     return photos.length > 0;
   });
+}
+
+/** Leaves the caches alone while a draft may have a pending photo, whose only copy is in them. */
+export async function clearUnusedModuleCaches({
+  database,
+  fileStore,
+}: AppDependencies): Promise<void> {
+  const entries = await database.read(readDrafts);
+  if (entries.every(({ draft }) => draft?.pendingPhotos.length === 0)) {
+    await fileStore.clearModuleCaches();
+  }
 }
 
 /** A form that read its draft during the recovery would overwrite the recovered photos. */

@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 
 import { t } from '../i18n';
 import { deleteUnreferencedPhotos } from '../services/deleteUnreferencedPhotos';
-import { recoverPendingPhotos } from '../services/recoverPendingPhotos';
+import type { AppDependencies } from '../services/dependencies';
+import { clearUnusedModuleCaches, recoverPendingPhotos } from '../services/recoverPendingPhotos';
 import { useDependencies } from './dependencies';
 import { showMessage } from './dialog';
 import { refreshDrafts } from './drafts';
@@ -12,6 +13,20 @@ import { showToast } from './toast';
 /** Listing the photo directory is synchronous, so it waits until the first screen has settled. */
 const CLEANUP_DELAY_MS = 3000;
 
+async function recoverAndNotify(dependencies: AppDependencies): Promise<void> {
+  try {
+    const hasRecovered = await recoverPendingPhotos(dependencies);
+    if (hasRecovered) showToast({ message: t('recordForm.recovery.done') });
+  } catch {
+    void showMessage(t('recordForm.recovery.failedTitle'), t('recordForm.recovery.failed'));
+  }
+}
+
+/** The user can do nothing about a failed cleanup, and the next launch tries again. */
+function logCleanupFailure(error: unknown): void {
+  console.warn('Photo cleanup failed', error);
+}
+
 /** Once per launch, recovers an interrupted camera result and then deletes unreferenced files. */
 export function usePhotoMaintenance(): void {
   const dependencies = useDependencies();
@@ -19,20 +34,14 @@ export function usePhotoMaintenance(): void {
 
   useEffect(() => {
     const launchedAt = dependencies.clock.getCurrentTime();
-    const recovery = recoverPendingPhotos(dependencies)
-      .then((hasRecovered) => {
-        if (hasRecovered) showToast({ message: t('recordForm.recovery.done') });
-      })
-      .catch(() => {
-        void showMessage(t('recordForm.recovery.failedTitle'), t('recordForm.recovery.failed'));
-      })
-      .finally(() => refreshDrafts(queryClient));
+    const recovery = recoverAndNotify(dependencies).then(() => refreshDrafts(queryClient));
+    // The caches are not delayed: a pick or a PDF that the user starts will write to them.
+    recovery.then(() => clearUnusedModuleCaches(dependencies)).catch(logCleanupFailure);
 
     const timer = setTimeout(() => {
       recovery
         .then(() => deleteUnreferencedPhotos(dependencies, launchedAt))
-        // The user has nothing to do about this, and the next launch tries again.
-        .catch((error: unknown) => console.warn('deleteUnreferencedPhotos failed', error));
+        .catch(logCleanupFailure);
     }, CLEANUP_DELAY_MS);
     return () => clearTimeout(timer);
   }, [dependencies, queryClient]);

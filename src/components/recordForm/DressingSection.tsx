@@ -46,7 +46,7 @@ export function DressingSection({ form, error }: FormSectionProps): ReactElement
     <Button
       label={t('recordForm.dressings.samePrevious')}
       variant="link"
-      icon="repeat"
+      trailingIcon="chevron-forward"
       onPress={copyPreviousUses}
     />
   );

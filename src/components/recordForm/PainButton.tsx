@@ -61,7 +61,7 @@ export function PainButton({ level, isSelected, onPress }: PainButtonProps): Rea
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '31.4%',
     alignItems: 'center',
     padding: SPACING.sm,
     borderRadius: RADIUS.card,

@@ -39,7 +39,7 @@ export function SiteSection({
   const { width, fontScale } = useWindowDimensions();
   const bodySites = useDraftField(form, 'bodySites');
   const preselectedSites = useDraftField(form, 'preselectedSites');
-  const isPreselected = preselectedSites.length > 0 && bodySites.length === preselectedSites.length;
+  const isPreselected = preselectedSites.length > 0 && bodySites.length > 0;
   const chipSites = listChipSites(bodySites, [...form.initialDraft.bodySites, ...frequentSites]);
 
   return (

@@ -79,5 +79,5 @@ export function SymptomFields({ form }: { form: RecordForm }): ReactElement {
 const styles = StyleSheet.create({
   fields: { gap: SPACING.sm, paddingBottom: SPACING.lg },
   skinTitle: { marginTop: SPACING.sm },
-  chip: { flexGrow: 1, minWidth: '30%', paddingHorizontal: SPACING.xs, gap: 2 },
+  chip: { flexGrow: 1, minWidth: '31.2%', paddingHorizontal: 2, gap: 2 },
 });

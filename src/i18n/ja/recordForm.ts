@@ -19,10 +19,10 @@ export const recordForm = {
     total: '{{total}} / {{limit}}枚',
     takePhoto: 'カメラで撮る',
     pickPhotos: '写真を選ぶ',
-    full: '写真は1つの記録に{{limit}}枚までです。続きは、次の記録に入れられます。',
+    full: '写真は、1つの記録に{{limit}}枚までです。',
     importing: '写真を取り込んでいます {{number}} / {{total}}枚',
     sensitive: 'デリケート',
-    earlier: '前回の写真（{{sites}}）',
+    earlier: '{{sites}}の前回の写真',
     deniedTitle: 'カメラや写真を使えません',
     denied:
       '傷の写真を残すには、端末の設定でこのアプリに許可してください。写真なしでも記録は保存できます。',

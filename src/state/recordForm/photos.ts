@@ -18,7 +18,7 @@ export async function importPendingPhotos(form: RecordForm): Promise<void> {
       store.setState(({ draft }) => ({ draft: addImportedPhoto(draft, source, photo) }));
       // The draft row must refer to the new files before their source is deleted.
       await autosaveDraft(form);
-      await discardPendingPhotos(dependencies, [source]);
+      if (!store.getState().hasDraftWriteFailed) await discardPendingPhotos(dependencies, [source]);
     } catch (error) {
       store.setState({ photoProblem: isDiskFullError(error) ? 'diskFull' : 'failed' });
     }
