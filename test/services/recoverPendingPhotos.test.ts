@@ -1,0 +1,50 @@
+import { EMPTY_DRAFT } from '../../src/domain/recordDraft';
+import { storeDraft } from '../../src/services/drafts';
+import {
+  clearUnusedModuleCaches,
+  recoverPendingPhotos,
+} from '../../src/services/recoverPendingPhotos';
+import { createFakeDependencies, type FakeDependencies } from '../fakes';
+import { addRecord } from '../support/recordBuilders';
+import { readAllDrafts } from '../support/recordForm';
+
+let dependencies: FakeDependencies;
+
+beforeEach(async () => {
+  dependencies = await createFakeDependencies();
+});
+
+it('imports the pending photo into the draft that was stored last', async () => {
+  const recordId = await addRecord(dependencies);
+  await storeDraft(dependencies, { recordId: null, draft: EMPTY_DRAFT });
+  dependencies.clock.advanceTime(1000);
+  await storeDraft(dependencies, { recordId, draft: EMPTY_DRAFT });
+  dependencies.photoPicker.pendingSelection = [{}];
+
+  await recoverPendingPhotos(dependencies);
+
+  expect(await readAllDrafts(dependencies)).toMatchObject([
+    { recordId, draft: { photos: [{}], pendingPhotos: [] } },
+    { recordId: null, draft: { photos: [] } },
+  ]);
+});
+
+it('leaves the photo pending, with its source, if the import fails', async () => {
+  await storeDraft(dependencies, { recordId: null, draft: EMPTY_DRAFT });
+  dependencies.photoPicker.pendingSelection = [{}];
+  dependencies.fileStore.availableBytes = 0;
+
+  await expect(recoverPendingPhotos(dependencies)).rejects.toThrow('No space');
+  await clearUnusedModuleCaches(dependencies);
+
+  expect(await readAllDrafts(dependencies)).toMatchObject([{ draft: { pendingPhotos: [{}] } }]);
+  expect(dependencies.fileStore.moduleCacheFiles.size).toBe(1);
+});
+
+it('clears the module caches when no draft has a pending photo', async () => {
+  dependencies.photoPicker.createPickedPhoto();
+
+  await clearUnusedModuleCaches(dependencies);
+
+  expect(dependencies.fileStore.moduleCacheFiles.size).toBe(0);
+});
