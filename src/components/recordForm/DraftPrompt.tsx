@@ -50,11 +50,9 @@ export function DraftPrompt({
     onDiscarded();
   });
 
+  // Resuming is last, where the thumb expects 保存.
   const footer = (
     <>
-      {draft && (
-        <Button label={t('recordForm.draft.resume')} size="large" onPress={() => onResume(draft)} />
-      )}
       <Button
         label={t(
           recordId === null ? 'recordForm.draft.discardNew' : 'recordForm.draft.discardEdit',
@@ -63,6 +61,9 @@ export function DraftPrompt({
         size="large"
         onPress={discardEntry}
       />
+      {draft && (
+        <Button label={t('recordForm.draft.resume')} size="large" onPress={() => onResume(draft)} />
+      )}
     </>
   );
 

@@ -9,11 +9,10 @@ import { useAction } from '../../state/useAction';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
-import { Card } from '../ui/Card';
 import { FieldError } from '../ui/FieldError';
-import { ProgressPanel } from '../ui/ProgressPanel';
 import { Section } from '../ui/Section';
 import { EarlierPhotos } from './EarlierPhotos';
+import { ImportProgress } from './ImportProgress';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoProblems } from './PhotoProblems';
 import type { FormSectionProps } from './sectionProps';
@@ -39,17 +38,7 @@ export function PhotoSection({ form, error }: FormSectionProps): ReactElement {
     >
       <PhotoGrid photos={photos} />
       <FieldError error={error} />
-      {progress && (
-        <Card>
-          <ProgressPanel
-            message={t('recordForm.photos.importing', {
-              number: progress.index + 1,
-              total: progress.total,
-            })}
-            progress={progress.index / progress.total}
-          />
-        </Card>
-      )}
+      {progress && <ImportProgress {...progress} />}
       {!progress && !isAdding && <PhotoProblems form={form} />}
       <ButtonRow>
         <Button
