@@ -50,7 +50,7 @@ export const recordForm = {
     archived: '使用を終了',
     invalid: '数を確認',
     add: '被覆材を追加',
-    emptyMessage: '登録すると、使った数と在庫を記録できます',
+    emptyMessage: '使った数と在庫を記録できます',
     loadFailed: '被覆材を読み込めませんでした',
   },
   note: { label: 'メモ', placeholder: '手当ての内容や、気づいたこと' },
