@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: SPACING.md,
     rowGap: SPACING.xs,
+    marginTop: SPACING.xs,
   },
   icons: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   doseCaption: { marginRight: SPACING.sm },

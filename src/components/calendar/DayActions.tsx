@@ -9,7 +9,7 @@ import type { LocalDate } from '../../types/time';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 
-/** What can be added on a day: a record or a dose up to today, and a reminder after it. */
+/** Adds a record or a dose on a day up to today. A later day links to Reminders. */
 export function DayActions({ localDate }: { localDate: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
@@ -19,11 +19,10 @@ export function DayActions({ localDate }: { localDate: LocalDate }): ReactElemen
   if (localDate > today) {
     return (
       <Button
-        label={t('reminders.add')}
+        label={t('reminders.title')}
         variant="secondary"
-
-        icon="add"
-        onPress={() => router.push(`/reminder-form?date=${localDate}`)}
+        icon="notifications-outline"
+        onPress={() => router.push('/reminders')}
       />
     );
   }
@@ -31,7 +30,6 @@ export function DayActions({ localDate }: { localDate: LocalDate }): ReactElemen
     <ButtonRow>
       <Button
         label={t('common.newRecord')}
-
         icon="add"
         onPress={() => startRecord({ date: localDate })}
       />
@@ -39,7 +37,6 @@ export function DayActions({ localDate }: { localDate: LocalDate }): ReactElemen
         <Button
           label={t('calendar.addDose')}
           variant="secondary"
-
           icon="water-outline"
           onPress={() => router.push(`/dose-form?date=${localDate}`)}
         />

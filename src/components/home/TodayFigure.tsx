@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout';
 import { useColors } from '../../state/theme';
 import { AppText } from '../ui/AppText';
-import { Figure } from '../ui/Figure';
+
+/** The largest scale at which a figure and its unit fit a third of a 320 pt screen. */
+const MAX_TEXT_SCALE = 1.5;
 
 interface TodayFigureProps {
   caption: string;
@@ -28,12 +30,13 @@ export function TodayFigure({ caption, value, unit = '' }: TodayFigureProps): Re
         { backgroundColor: colors.headerTile, borderColor: colors.headerTileBorder },
       ]}
     >
-      {value === undefined ? (
-        <Figure value={t('home.noValue')} color="headerTextSecondary" />
-      ) : (
-        <Figure value={String(value)} unit={unit} />
-      )}
-      <AppText variant="caption" maxFontSizeMultiplier={1.6} color="headerTextSecondary">
+      <AppText variant="figure" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        {value ?? t('home.noValue')}
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {value !== undefined && unit}
+        </AppText>
+      </AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE} color="headerTextSecondary">
         {caption}
       </AppText>
     </View>
