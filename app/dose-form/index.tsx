@@ -1,5 +1,3 @@
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -14,13 +12,7 @@ import { useSettings } from '../../src/state/settings';
 
 const ParametersSchema = v.object({
   id: v.optional(IntegerParameterSchema),
-  // LocalDateSchema checks the format only, so it accepts 31 February.
-  date: v.optional(
-    v.pipe(
-      LocalDateSchema,
-      v.check((date) => isValid(parseISO(date))),
-    ),
-  ),
+  date: v.optional(LocalDateSchema),
 });
 
 /** Edits the dose with `id`, or adds one on `date` while the partner switch is on. */

@@ -5,9 +5,14 @@ import { SPACING } from '../../constants/layout';
 
 /** Stretches its controls across one line, and wraps them when large text needs more room. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  // A minimum near an even share makes short labels equally wide.
+  const minWidth = `${80 / Children.toArray(children).length}%` as const;
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.cell, { minWidth }]}>{child}</View>,
+      )}
     </View>
   );
 }

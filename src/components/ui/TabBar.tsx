@@ -68,7 +68,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingBottom: SPACING.xs },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '17%',
+    alignItems: 'center',
+    paddingBottom: SPACING.xs,
+  },
   indicator: { width: 28, height: 3, borderBottomLeftRadius: 3, borderBottomRightRadius: 3 },
   iconPill: {
     width: 48,

@@ -80,7 +80,7 @@ export const common = {
     newerDatabase:
       'この端末の記録は、より新しいバージョンで保存されています。記録や写真には手を加えていません。アプリを更新してください。',
     notFoundTitle: 'ページが見つかりません',
-    notFound: '削除されたか、リンクが古くなっているようです。',
+    notFound: 'すでに削除されているようです。',
     goHome: 'ホームへ',
   },
 } as const;
