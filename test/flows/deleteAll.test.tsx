@@ -33,7 +33,7 @@ async function confirmDeletion(typedText = '削除'): Promise<void> {
 it('deletes nothing and says what to type when the word is wrong', async () => {
   await confirmDeletion('さくじょ');
 
-  expect(screen.getByText('削除するには、漢字で「削除」と入力してください。')).toBeOnTheScreen();
+  expect(screen.getByText('漢字で「削除」と入力してください。')).toBeOnTheScreen();
   expect(hasPrivateText(dependencies)).toBe(true);
 });
 

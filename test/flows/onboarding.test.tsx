@@ -19,7 +19,7 @@ async function completeOnboarding(partnerProductAnswer: string): Promise<void> {
 }
 
 it('starts by saying that data stays on the device', () => {
-  expect(screen.getByRole('heading', { name: /この端末の\s*中だけに/ })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: '記録は、この端末の中だけに。' })).toBeOnTheScreen();
   expect(queryControl('新しい記録')).toBeNull();
 });
 

@@ -15,7 +15,7 @@ export function AppIdentity(): ReactElement {
   return (
     <HeroPanel style={styles.panel}>
       <Image source={appIcon} alt="" aria-hidden style={styles.icon} />
-      <AppText variant="screenTitle" isCentered>
+      <AppText variant="screenTitle" maxFontSizeMultiplier={1.4} isCentered>
         {t('common.appName')}
       </AppText>
       <AppText variant="control" color="headerTextSecondary" isCentered>

@@ -6,6 +6,7 @@ import type { LicenseNotice } from '../../constants/licenses';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Tag } from '../ui/Tag';
+import { WrapRow } from '../ui/WrapRow';
 
 /** A card with each work's name, copyright notices and licence. */
 export function LicenseNoticeList({
@@ -21,7 +22,9 @@ export function LicenseNoticeList({
           <AppText variant="caption" color="textSecondary">
             {copyrights.join('\n')}
           </AppText>
-          <Tag text={license} />
+          <WrapRow>
+            <Tag text={license} />
+          </WrapRow>
         </View>
       ))}
     </Card>
@@ -29,5 +32,5 @@ export function LicenseNoticeList({
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'flex-start', gap: SPACING.xs, paddingVertical: SPACING.md },
+  notice: { gap: SPACING.xs, paddingVertical: SPACING.md },
 });

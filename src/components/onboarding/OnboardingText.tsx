@@ -21,7 +21,12 @@ export function OnboardingText({ stepName }: { stepName: OnboardingStepName }): 
       <AppText variant="captionStrong" color="accent" style={styles.eyebrow}>
         {t(`onboarding.${stepName}.eyebrow`)}
       </AppText>
-      <AppText variant="screenTitle" role="heading" style={styles.title}>
+      <AppText
+        variant="screenTitle"
+        role="heading"
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {title}
       </AppText>
       <AppText color="textSecondary">{t(`onboarding.${stepName}.message`)}</AppText>
@@ -32,6 +37,7 @@ export function OnboardingText({ stepName }: { stepName: OnboardingStepName }): 
 
 const styles = StyleSheet.create({
   text: { gap: 10, paddingHorizontal: 28, paddingTop: 28, paddingBottom: SPACING.lg },
-  eyebrow: { letterSpacing: 1.5 },
-  title: { fontSize: 29, lineHeight: 42 },
+  eyebrow: { letterSpacing: 1 },
+  // Nine characters wide, which is where each title's first phrase ends.
+  title: { fontSize: 29, lineHeight: 42, maxWidth: 276 },
 });

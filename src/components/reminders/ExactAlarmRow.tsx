@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../../state/dependencies';
 import { showError } from '../../state/dialog';
-import { CardRow } from '../ui/CardRow';
+import { Banner } from '../ui/Banner';
 
 /** Opens Android's exact-alarm permission. It always shows there: its status cannot be queried. */
 export function ExactAlarmRow(): ReactNode {
@@ -11,10 +11,11 @@ export function ExactAlarmRow(): ReactNode {
   const { openExactAlarmSettings } = useDependencies().systemSettings;
   if (!openExactAlarmSettings) return null;
   return (
-    <CardRow
+    <Banner
+      tone="neutral"
       icon="alarm-outline"
-      label={t('reminders.exactAlarm.label')}
-      description={t('reminders.exactAlarm.description')}
+      title={t('reminders.exactAlarm.label')}
+      message={t('reminders.exactAlarm.description')}
       onPress={() => void openExactAlarmSettings().catch(showError)}
     />
   );

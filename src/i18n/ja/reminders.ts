@@ -45,7 +45,7 @@ export const reminders = {
   },
   exactAlarm: {
     label: '時刻どおりに通知する',
-    description: '「アラームとリマインダー」を許可していないと、通知が遅れることがあります。',
+    description: '「アラームとリマインダー」の許可がないと、通知が遅れることがあります。',
   },
   form: {
     addTitle: '新しい予定',

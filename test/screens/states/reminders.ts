@@ -17,7 +17,7 @@ const LONGEST = `${INSERT}
   (2, '${LONGEST_TITLE}', 'clinic', '2026-12-28', 1380, 2880, 'none')`;
 const PAST_ONLY = `WITH RECURSIVE weeks (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM weeks WHERE n < 25)
   INSERT INTO reminders (title, kind, due_date, due_minute_of_day, lead_minutes, repeat_interval)
-  SELECT '皮膚科の受診', 'clinic', date('2027-01-10', -7 * n || ' days'), 630, 60, 'none' FROM weeks`;
+  SELECT '皮膚科の受診', 'clinic', date('2027-01-10', (-7 * n) || ' days'), 630, 60, 'none' FROM weeks`;
 
 const LIST = { scenario: 'onboarded', path: '/reminders' } as const;
 const NEW_FORM = { scenario: 'onboarded', path: '/reminder-form' } as const;
