@@ -3,8 +3,8 @@ import { formatInteger } from './labels';
 
 const GIGABYTE = 1000 * MEGABYTE;
 
-/** Covers page and block rounding. */
-const OVERHEAD_FACTOR = 1.02;
+/** Covers the rounding of each photo file to whole pages or blocks. */
+const OVERHEAD_FACTOR = 1.05;
 
 /** Writes start to fail before the reported free space reaches 0. */
 const FREE_SPACE_MARGIN_BYTES = 100 * MEGABYTE;

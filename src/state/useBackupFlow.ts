@@ -8,7 +8,7 @@ import { discardFile } from '../services/exportFiles';
 import type { Backup } from '../types/backup';
 import type { StoredFile } from '../types/file';
 import { useDependencies } from './dependencies';
-import { showDialog } from './dialog';
+import { showDialog, showMessage } from './dialog';
 import { useLeaveGuard } from './navigation';
 import { useUpdateSettings } from './settings';
 import { showToast } from './toast';
@@ -91,7 +91,7 @@ export function useBackupFlow(): BackupFlow {
 
   function denySaved(): void {
     setStep({ name: 'overview' });
-    showToast({ message: t('backup.shared.notSavedToast') });
+    void showMessage(t('backup.shared.notSavedTitle'), t('backup.shared.notSavedMessage'));
   }
 
   return {

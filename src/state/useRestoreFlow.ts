@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 
 import { describeRestoreFailure, type RestoreFailure } from '../domain/restoreFailure';
@@ -12,7 +13,6 @@ import { useDependencies } from './dependencies';
 import { showDialog, showMessage } from './dialog';
 import { useLeaveGuard } from './navigation';
 import { refreshQueries } from './queries';
-import { useSettings } from './settings';
 import { resetStores } from './stores';
 import { showToast } from './toast';
 import { useAction } from './useAction';
@@ -60,7 +60,7 @@ async function confirmReplacement(): Promise<boolean> {
 export function useRestoreFlow(): RestoreFlow {
   const dependencies = useDependencies();
   const queryClient = useQueryClient();
-  const { isOnboardingComplete } = useSettings();
+  const isHomeAvailable = useNavigationState(({ routeNames }) => routeNames.includes('(tabs)'));
   const { status, runTask, cancelTask } = useCancellableTask();
   const [step, setStep] = useState<RestoreStep>({ name: 'start' });
   // Null once the replacement has begun, so that an unmount cannot delete its photos.
@@ -76,12 +76,12 @@ export function useRestoreFlow(): RestoreFlow {
     },
     [dependencies],
   );
-  // Home is a protected route until the refetched settings have rendered.
+  // During onboarding, the stack has no Home until the root layout renders the restored settings.
   useEffect(() => {
-    if (step.name !== 'done' || !isOnboardingComplete) return;
+    if (step.name !== 'done' || !isHomeAvailable) return;
     router.dismissTo('/');
     showToast({ message: t('backup.restore.doneToast') });
-  }, [step.name, isOnboardingComplete]);
+  }, [step.name, isHomeAvailable]);
 
   function showFailure(error: unknown): void {
     setStep({ name: 'failed', failure: describeRestoreFailure(error) });

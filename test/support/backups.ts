@@ -1,5 +1,4 @@
 import { md5 } from 'js-md5';
-import initSqlJs from 'sql.js';
 
 import { BODY_SITES } from '../../src/constants/bodySites';
 import { PHOTO_VARIANTS } from '../../src/constants/photoVariants';
@@ -137,15 +136,6 @@ export async function exportBackup(device: AppDependencies): Promise<Uint8Array>
   const bytes = await device.fileStore.readBytes(file);
   await device.fileStore.deleteFile(file);
   return bytes;
-}
-
-/** Returns the SQLite file `bytes` after `statements` have run on it. */
-export async function editDatabaseFile(bytes: Uint8Array, statements: string): Promise<Uint8Array> {
-  const database = new (await initSqlJs()).Database(bytes.slice());
-  database.exec(`PRAGMA ignore_check_constraints = ON; ${statements}`);
-  const editedBytes = database.export();
-  database.close();
-  return editedBytes;
 }
 
 export async function pickBackup(

@@ -20,7 +20,7 @@ export function BackupResult({ stepName, backup }: BackupResultProps): ReactElem
   return (
     <ScrollContent key={stepName}>
       <EmptyState
-        icon={isReady ? 'checkmark' : 'help'}
+        icon={isReady ? 'document-attach-outline' : 'help'}
         title={t(`backup.${stepName}.title`)}
         message={t(`backup.${stepName}.message`)}
       />

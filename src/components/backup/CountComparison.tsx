@@ -28,13 +28,15 @@ export function CountComparison({
     <Card variant="list">
       <View style={[styles.row, styles.header]} aria-hidden>
         <View style={styles.values}>
-          <AppText variant="caption" color="textSecondary" style={styles.cell}>
+          <AppText variant="caption" color="textSecondary">
             {t('backup.review.currentColumn')}
           </AppText>
           <View style={{ width: ARROW_SIZE }} />
-          <AppText variant="captionStrong" color="accent" style={styles.cell}>
-            {t('backup.review.backupColumn')}
-          </AppText>
+          <View style={styles.backupCell}>
+            <AppText variant="captionStrong" color="accent">
+              {t('backup.review.backupColumn')}
+            </AppText>
+          </View>
         </View>
       </View>
       {COUNT_NAMES.map((countName) => {
@@ -54,11 +56,11 @@ export function CountComparison({
               {name}
             </AppText>
             <View style={styles.values}>
-              <AppText variant="control" color="textSecondary" style={styles.cell}>
+              <AppText variant="control" color="textSecondary">
                 {current}
               </AppText>
               <Icon name="arrow-forward" size={ARROW_SIZE} color="textSecondary" />
-              <View style={styles.figure}>
+              <View style={styles.backupCell}>
                 <Figure
                   size="headline"
                   value={backupValue}
@@ -84,7 +86,13 @@ const styles = StyleSheet.create({
   },
   header: { paddingTop: SPACING.md },
   name: { flexGrow: 1 },
-  values: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, width: 230 },
-  cell: { flex: 1, textAlign: 'right' },
-  figure: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  values: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
+    maxWidth: '100%',
+  },
+  backupCell: { alignItems: 'flex-end', minWidth: 88 },
 });

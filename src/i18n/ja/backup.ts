@@ -39,21 +39,21 @@ export const backup = {
     preparing: '準備しています',
     photos: '写真 {{completed}} / {{total}}枚',
     cancelling: '中止しています',
-    keepOpen: 'この画面を開いたまま、お待ちください。写真が多いと時間がかかります。',
+    keepOpen: 'この画面を開いたまま、お待ちください。\n写真が多いと時間がかかります。',
   },
   ready: {
     title: 'ファイルができました',
-    message: 'パソコンやクラウドなど、この端末の外に保存すると完了です。',
+    message: 'パソコンやクラウドなど、\nこの端末の外に保存すると完了です。',
     share: '保存先を選ぶ',
   },
   shared: {
     title: '保存できましたか？',
-    message:
-      '保存できたかどうかは、アプリからはわかりません。選んだ保存先に、この大きさのファイルがあるか確かめてください。',
+    message: '選んだ保存先に、この大きさのファイルが\nあることを確かめてください。',
     saved: '保存できた',
     notSaved: '保存していない',
     savedToast: 'バックアップが完了しました',
-    notSavedToast: 'バックアップは完了していません',
+    notSavedTitle: 'まだ完了していません',
+    notSavedMessage: '「バックアップを作る」から、もう一度保存できます。',
   },
   leave: {
     stay: '続ける',
@@ -76,7 +76,7 @@ export const backup = {
   },
   restore: {
     title: '復元',
-    startMessage: 'てあて日和で作ったファイルから、記録・写真・設定をこの端末に戻します。',
+    startMessage: 'てあて日和で作ったファイルから、\n記録・写真・設定をこの端末に戻します。',
     steps: {
       pick: { title: 'ファイルを選ぶ', message: '保存しておいたバックアップを選びます' },
       review: { title: '中身を確かめる', message: 'この端末のデータと数を見比べます' },
@@ -107,7 +107,7 @@ export const backup = {
       dressingTypes: { name: '被覆材', unit: '種類' },
       reminders: { name: '予定', unit: '件' },
     },
-    newerTitle: 'この端末に、より新しい記録が{{total}}件あります',
+    newerTitle: '新しい記録が{{total}}件、この端末にあります',
     newerMessage:
       'バックアップのあとに追加・編集した内容は、復元すると失われます。残すには、先にこの端末のバックアップを作ってください。',
     replacesTitle: 'この端末のデータは置き換わります',

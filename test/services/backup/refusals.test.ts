@@ -2,13 +2,8 @@ import { getPhotoFile } from '../../../src/domain/photoFiles';
 import { describeRestoreFailure } from '../../../src/domain/restoreFailure';
 import { createFakeDependencies } from '../../fakes';
 import { encodeFakeImage } from '../../fakes/image';
-import {
-  createUsedDevice,
-  editDatabaseFile,
-  exportBackup,
-  pickBackup,
-  readUserData,
-} from '../../support/backups';
+import { createUsedDevice, exportBackup, pickBackup, readUserData } from '../../support/backups';
+import { editDatabaseFile } from '../../support/editDatabaseFile';
 
 const PAGE_BYTES = 4096;
 

@@ -8,12 +8,12 @@ import { createFakeDependencies } from '../../fakes';
 import {
   createTaskControl,
   createUsedDevice,
-  editDatabaseFile,
   exportBackup,
   pickBackup,
   readUserData,
   restoreFromBytes,
 } from '../../support/backups';
+import { editDatabaseFile } from '../../support/editDatabaseFile';
 import { addPhoto, addRecord } from '../../support/recordBuilders';
 
 describe('a restore', () => {

@@ -10,13 +10,13 @@ import { createFakeDependencies, type FakeDependencies } from '../../fakes';
 import {
   addDistinctPhoto,
   createUsedDevice,
-  editDatabaseFile,
   exportBackup,
   pickBackup,
   readFileChecksums,
   readUserData,
   restoreFromBytes,
 } from '../../support/backups';
+import { editDatabaseFile } from '../../support/editDatabaseFile';
 import { addPhoto, addRecord } from '../../support/recordBuilders';
 
 /** Returns the MD5 of each variant of each photo in the order of ids, whatever its file name. */
