@@ -9,7 +9,6 @@ import type { DressingType } from '../../types/dressing';
 import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { Tag } from '../ui/Tag';
 import { CountStepper } from './CountStepper';
 
 interface DressingRowProps {
@@ -42,13 +41,13 @@ export function DressingRow({
     <View>
       <ListRow
         label={label}
-        description={description}
+        description={count === null ? amount : description}
         hint={`${t('recordForm.dressings.used')} ${amount} ${description}`}
         isExpanded={isExpanded}
         onPress={onToggle}
         trailing={
           <View style={styles.trailing}>
-            {count === null && <Tag text={amount} color="danger" fill="dangerFill" />}
+            {count === null && <Icon name="alert-circle" size={24} color="danger" />}
             {count !== null && count > 0 && (
               <Figure
                 size="headline"

@@ -48,7 +48,7 @@ export const recordForm = {
     decrease: '減らす',
     stock: '在庫 {{amount}}',
     archived: '使用を終了',
-    invalid: '数を確認',
+    invalid: '数を確かめてください',
     add: '被覆材を追加',
     emptyMessage: '使った数と在庫を記録できます',
     loadFailed: '被覆材を読み込めませんでした',
