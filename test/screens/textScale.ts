@@ -31,6 +31,8 @@ export async function scaleText(page: Page): Promise<void> {
     });
     for (const { element, fontSize, lineHeight, scale } of texts) {
       element.dataset.scaled = '';
+      // A phone breaks a word that is wider than its row, where CSS would widen the row.
+      element.style.overflowWrap = 'anywhere';
       element.style.fontSize = `calc(${fontSize} * ${scale})`;
       element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
     }

@@ -8,6 +8,11 @@ const SAVE_CONTROL = '<button aria-label="保存">保存</button>';
 
 const CASES = [
   {
+    name: 'accepts a space that hangs at the end of a line',
+    html: '<div style="width: 34px; overflow: hidden; white-space: pre-wrap">記録\u3000共有</div>',
+    expected: [],
+  },
+  {
     name: 'accepts text that wraps',
     html: '<div style="width: 40px; overflow: hidden">記録を共有</div>',
     expected: [],

@@ -5,7 +5,7 @@ import type { Rectangle } from './rectangle';
 
 export interface TextSnapshot {
   content: string;
-  /** One rectangle for each line, as high as the font size. */
+  /** One rectangle for each word on each line, as high as the font size. */
   lines: Rectangle[];
   /** The boxes that must contain the text: those that clip, are painted or are controls. */
   bounds: Rectangle[];
@@ -61,9 +61,14 @@ export function readTexts(page: Page): Promise<TextSnapshot[]> {
     }
 
     function listLines(node: Node, fontSize: number): Rectangle[] {
-      const range = document.createRange();
-      range.selectNode(node);
-      return [...range.getClientRects()].map(({ left, right, top, height }) => ({
+      // A space at the end of a line hangs outside the box, so only words are measured.
+      const rectangles = [...(node.textContent ?? '').matchAll(/\S+/g)].flatMap((word) => {
+        const range = document.createRange();
+        range.setStart(node, word.index);
+        range.setEnd(node, word.index + word[0].length);
+        return [...range.getClientRects()];
+      });
+      return rectangles.map(({ left, right, top, height }) => ({
         left,
         right,
         top: top + (height - fontSize) / 2,
