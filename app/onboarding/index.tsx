@@ -59,6 +59,6 @@ export default function OnboardingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  footer: { gap: SPACING.xl, paddingHorizontal: GUTTER, paddingTop: SPACING.sm },
+  footer: { gap: SPACING.xl, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
   actions: { gap: SPACING.xs },
 });

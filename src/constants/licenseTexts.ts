@@ -94,9 +94,9 @@ SPECIAL, INDIRECT, INCIDENTAL, OR CONSEQUENTIAL DAMAGES, WHETHER IN AN ACTION OF
 OR OTHERWISE, ARISING FROM, OUT OF THE USE OR INABILITY TO USE THE FONT SOFTWARE OR FROM OTHER
 DEALINGS IN THE FONT SOFTWARE.`;
 
-export const LICENSE_TEXTS = {
-  'MIT License': MIT_TEXT,
-  'SIL Open Font License 1.1': OFL_TEXT,
+export const LICENSES = {
+  mit: { name: 'MIT License', text: MIT_TEXT },
+  ofl: { name: 'SIL Open Font License 1.1', text: OFL_TEXT },
 };
 
-export type LicenseName = keyof typeof LICENSE_TEXTS;
+export type LicenseId = keyof typeof LICENSES;

@@ -1,30 +1,30 @@
-import type { LicenseName } from './licenseTexts';
+import type { LicenseId } from './licenseTexts';
 
 /** Works that share a licence and its copyright notices. */
 export interface LicenseNotice {
   names: readonly string[];
-  license: LicenseName;
+  license: LicenseId;
   copyrights: readonly string[];
 }
 
 export const FONT_NOTICES: readonly LicenseNotice[] = [
   {
     names: ['Zen Kaku Gothic New'],
-    license: 'SIL Open Font License 1.1',
+    license: 'ofl',
     copyrights: [
       'Copyright 2022 The Zen Kaku Gothic Project Authors (https://github.com/googlefonts/zen-kakugothic)',
     ],
   },
   {
     names: ['Zen Old Mincho'],
-    license: 'SIL Open Font License 1.1',
+    license: 'ofl',
     copyrights: [
       'Copyright 2021 The Zen Old Mincho Project Authors (https://github.com/googlefonts/zen-oldmincho)',
     ],
   },
   {
     names: ['Ionicons'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) 2015-present Ionic (http://ionic.io/)'],
   },
 ];
@@ -33,7 +33,7 @@ export const FONT_NOTICES: readonly LicenseNotice[] = [
 export const LIBRARY_NOTICES: readonly LicenseNotice[] = [
   {
     names: ['@expo-google-fonts/zen-kaku-gothic-new', '@expo-google-fonts/zen-old-mincho'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) 2020 Expo'],
   },
   {
@@ -60,69 +60,69 @@ export const LIBRARY_NOTICES: readonly LicenseNotice[] = [
       'expo-status-bar',
       'expo-system-ui',
     ],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) 2015-present 650 Industries, Inc. (aka Expo)'],
   },
   {
     names: ['@expo/vector-icons'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) 2015 Joel Arvidsson', 'Copyright (c) 2020 650 Industries'],
   },
   {
     names: ['@react-native-community/datetimepicker'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) 2019 React Native Community'],
   },
   {
     names: ['@shopify/flash-list'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright 2022-present, Shopify Inc.'],
   },
   {
     names: ['@tanstack/react-query'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) 2021-present Tanner Linsley'],
   },
   {
     names: ['async-mutex'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) 2016 Christian Speckner <cnspeckn@googlemail.com>'],
   },
   {
     names: ['date-fns'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) 2021 Sasha Koss and Lesha Koss https://kossnocorp.mit-license.org'],
   },
   {
     names: ['i18next'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) 2011-present i18next'],
   },
   {
     names: ['react', 'react-native'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) Meta Platforms, Inc. and affiliates.'],
   },
   {
     names: ['react-i18next'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) 2015-present i18next'],
   },
   {
     names: ['react-native-safe-area-context'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) 2019 Th3rd Wave'],
   },
   {
     names: ['react-native-screens'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) 2018 Software Mansion <swmansion.com>'],
   },
   {
     names: ['react-native-svg'],
-    license: 'MIT License',
+    license: 'mit',
     copyrights: ['Copyright (c) [2015-2016] [Horcrux]'],
   },
-  { names: ['valibot'], license: 'MIT License', copyrights: ['Copyright (c) Fabian Hiller'] },
-  { names: ['zustand'], license: 'MIT License', copyrights: ['Copyright (c) 2019 Paul Henschel'] },
+  { names: ['valibot'], license: 'mit', copyrights: ['Copyright (c) Fabian Hiller'] },
+  { names: ['zustand'], license: 'mit', copyrights: ['Copyright (c) 2019 Paul Henschel'] },
 ];

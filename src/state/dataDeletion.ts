@@ -7,7 +7,6 @@ import { useDependencies } from './dependencies';
 import { showMessage } from './dialog';
 import { refreshQueries } from './queries';
 import { resetStores } from './stores';
-import { showToast } from './toast';
 
 /** Returns a function that deletes all data. The reset settings then lead to onboarding. */
 export function useDeleteAllData(): () => Promise<void> {
@@ -21,12 +20,11 @@ export function useDeleteAllData(): () => Promise<void> {
     queryClient.getMutationCache().clear();
     refreshQueries(queryClient);
 
-    if (isComplete) showToast({ message: t('settings.deleteAll.done') });
-    else
-      await showMessage(
-        t('settings.deleteAll.incompleteTitle'),
-        t('settings.deleteAll.incomplete'),
-      );
+    const outcome = isComplete ? 'done' : 'incomplete';
+    await showMessage(
+      t(`settings.deleteAll.${outcome}.title`),
+      t(`settings.deleteAll.${outcome}.message`),
+    );
   };
 }
 

@@ -39,6 +39,7 @@ it('deletes nothing and says what to type when the word is wrong', async () => {
 
 it('deletes everything and shows onboarding', async () => {
   await confirmDeletion(' 削除\u3000');
+  await pressControl('閉じる');
 
   expect(screen.getByText('てあて日和へようこそ')).toBeOnTheScreen();
   expect(await listRemainingData(dependencies)).toEqual([]);
@@ -46,6 +47,7 @@ it('deletes everything and shows onboarding', async () => {
 
 it('starts empty on Home after onboarding again', async () => {
   await confirmDeletion();
+  await pressControl('閉じる');
 
   await pressControl('次へ');
   await pressControl('あとで');

@@ -91,7 +91,7 @@ describe('About', () => {
     await pressControl('このアプリについて');
     await pressControl('ライセンス');
 
-    await pressControl('MIT License');
+    await pressControl('MITライセンス');
 
     expect(screen.getByText(/^Permission is hereby granted/)).toBeOnTheScreen();
   });

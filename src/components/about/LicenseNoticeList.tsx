@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import type { LicenseNotice } from '../../constants/licenses';
+import { LICENSES } from '../../constants/licenseTexts';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Tag } from '../ui/Tag';
@@ -23,7 +24,7 @@ export function LicenseNoticeList({
             {copyrights.join('\n')}
           </AppText>
           <WrapRow>
-            <Tag text={license} />
+            <Tag text={LICENSES[license].name} />
           </WrapRow>
         </View>
       ))}

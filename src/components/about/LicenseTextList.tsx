@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
-import { LICENSE_TEXTS } from '../../constants/licenseTexts';
+import { LICENSES, type LicenseId } from '../../constants/licenseTexts';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
+
+const LICENSE_IDS: readonly LicenseId[] = ['mit', 'ofl'];
 
 /** Joins the source's hard-wrapped lines, so that each paragraph wraps at the screen's width. */
 function splitParagraphs(text: string): string[] {
@@ -17,19 +20,20 @@ function splitParagraphs(text: string): string[] {
 
 /** A row for each licence, which expands to its full text. */
 export function LicenseTextList(): ReactElement {
-  const [expandedName, setExpandedName] = useState<string | null>(null);
+  const { t } = useTranslation();
+  const [expandedId, setExpandedId] = useState<LicenseId | null>(null);
   return (
     <Card variant="list">
-      {Object.entries(LICENSE_TEXTS).map(([name, text]) => (
-        <View key={name}>
+      {LICENSE_IDS.map((id) => (
+        <View key={id}>
           <ListRow
             icon="document-text-outline"
-            label={name}
-            isExpanded={name === expandedName}
-            onPress={() => setExpandedName(name === expandedName ? null : name)}
+            label={t(`about.licenses.labels.${id}`)}
+            isExpanded={id === expandedId}
+            onPress={() => setExpandedId(id === expandedId ? null : id)}
           />
-          {name === expandedName &&
-            splitParagraphs(text).map((paragraph) => (
+          {id === expandedId &&
+            splitParagraphs(LICENSES[id].text).map((paragraph) => (
               <AppText
                 key={paragraph}
                 variant="caption"

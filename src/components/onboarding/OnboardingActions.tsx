@@ -68,13 +68,11 @@ export function PartnerProductActions(): ReactElement {
         <Button
           label={t('onboarding.partnerProduct.yes')}
           size="large"
-          style={styles.answer}
           onPress={() => completeOnboarding(true)}
         />
         <Button
           label={t('onboarding.partnerProduct.no')}
           size="large"
-          style={styles.answer}
           onPress={() => completeOnboarding(false)}
         />
       </ButtonRow>
@@ -88,7 +86,5 @@ export function PartnerProductActions(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Wider than either label, so that both answers grow to the same width.
-  answer: { minWidth: 128 },
   remark: { minHeight: TARGET_SIZE.large, justifyContent: 'center' },
 });

@@ -11,6 +11,9 @@ import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { NotificationTimingNotice } from './NotificationTimingNotice';
 
+/** The four labels do not fit on one line of a phone. */
+const LEAD_TIME_ROWS = [LEAD_MINUTES.slice(0, 2), LEAD_MINUTES.slice(2)];
+
 interface ReminderScheduleFieldsProps {
   values: ReminderInput;
   onChange: (changes: Partial<ReminderInput>) => void;
@@ -48,14 +51,17 @@ export function ReminderScheduleFields({
         />
       </Section>
       <Section title={t('reminders.form.leadTime')}>
-        <SegmentedControl
-          options={LEAD_MINUTES.map((value) => ({
-            value,
-            label: t(`reminders.leadTimes.minutes${value}`),
-          }))}
-          value={leadMinutes}
-          onChange={(value) => onChange({ leadMinutes: value })}
-        />
+        {LEAD_TIME_ROWS.map((row) => (
+          <SegmentedControl
+            key={row[0]}
+            options={row.map((value) => ({
+              value,
+              label: t(`reminders.leadTimes.minutes${value}`),
+            }))}
+            value={leadMinutes}
+            onChange={(value) => onChange({ leadMinutes: value })}
+          />
+        ))}
         <NotificationTimingNotice values={values} />
       </Section>
       {isDialogOpen && (

@@ -51,6 +51,7 @@ export const about = {
     title: 'ライセンス',
     introduction: 'このアプリは、次の書体とオープンソースソフトウェアを使っています。',
     texts: 'ライセンスの全文',
+    labels: { mit: 'MITライセンス', ofl: 'SILオープンフォントライセンス' },
     fonts: '書体とアイコン',
     libraries: 'ソフトウェア',
   },

@@ -21,7 +21,7 @@ export const states: ScreenState[] = [
   },
   { name: 'about-app', scenario: 'onboarded', path: '/about' },
   { name: 'licenses-list', ...LICENSES },
-  { name: 'licenses-text', ...LICENSES, steps: (app) => app.pressControl('MIT License') },
+  { name: 'licenses-text', ...LICENSES, steps: (app) => app.pressControl('MITライセンス') },
   { name: 'delete-all-initial', ...DELETE_ALL },
   { name: 'delete-all-mismatch', ...DELETE_ALL, steps: (app) => app.pressControl('削除する') },
   {
