@@ -25,6 +25,8 @@ const ONBOARDED_ROUTES = [
   'photo/[id]/index',
   'record/[id]/index',
   'record-form/index',
+  'record-form/photo/index',
+  'record-form/sites/index',
   'reminder-form/index',
   'reminders/index',
   'share/index',
