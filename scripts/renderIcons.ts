@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 
-import { findChromium } from '../dev/server/environment';
+import { getChromiumOptions } from '../dev/server/chromium';
 import { DARK_COLORS, LIGHT_COLORS } from '../src/constants/colors';
 
 interface IconImage {
@@ -52,7 +52,7 @@ function buildHtml({ markScale, hasBackground, colors }: IconImage): string {
 }
 
 async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(getChromiumOptions());
   try {
     const page = await browser.newPage();
     for (const image of IMAGES) {
