@@ -109,3 +109,15 @@ test('a record saved at 8:00 in Tokyo still reads 8:00 in Honolulu', async () =>
 
   expect(await findControl('3月10日 8:00')).toBeVisible();
 });
+
+test('a record just saved is not hidden by an earlier filter', async () => {
+  await renderListWithTwoRecords();
+  await pressControl('痛みで絞る');
+  await pressControl('痛み4');
+
+  await pressControl('新しい記録');
+  await pressControl('痛み3');
+  await pressControl('保存');
+
+  expect(await findControl('1月10日 20:15')).toBeVisible();
+});

@@ -10,6 +10,7 @@ import { saveRecord, type SaveRecordResult } from '../../services/saveRecord';
 import type { StockShortage } from '../../types/dressing';
 import { showDialog } from '../dialog';
 import { useServiceMutation } from '../queries';
+import { resetRecordList } from '../recordList';
 import { showToast } from '../toast';
 import { useAction } from '../useAction';
 import { closeForm, type RecordForm } from './form';
@@ -59,6 +60,7 @@ export function useSaveRecord(
     if (!result) return;
 
     haptics.playSuccess();
+    if (recordId === null) resetRecordList();
     const recount = await offerRecount(result.shortages);
     showToast({ message: t('recordForm.saved') });
     if (recount !== null) router.dismissTo({ pathname: '/dressings', params: { recount } });
