@@ -31,7 +31,7 @@ export function CountComparison({
           <AppText variant="caption" color="textSecondary">
             {t('backup.review.currentColumn')}
           </AppText>
-          <View style={{ width: ARROW_SIZE }} />
+          <Icon name="arrow-forward" size={ARROW_SIZE} color="textSecondary" />
           <View style={styles.backupCell}>
             <AppText variant="captionStrong" color="accent">
               {t('backup.review.backupColumn')}

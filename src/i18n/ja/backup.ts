@@ -126,7 +126,7 @@ export const backup = {
     notDatabase: {
       title: 'バックアップではありません',
       message:
-        '写真やPDFなど、別の種類のファイルのようです。名前が「teate-biyori-backup」で始まるファイルを探してください。',
+        '別の種類のファイルのようです。\n名前が「teate-biyori-backup」で\n始まるファイルを探してください。',
     },
     otherApplication: {
       title: 'ほかのアプリのファイルです',
@@ -156,7 +156,7 @@ export const backup = {
     checksumMismatch: {
       title: '壊れている写真があります',
       message:
-        '写真の中身が、作ったときと違います。保存先から取り直すか、別のバックアップを選んでください。',
+        '写真の中身が、作ったときと違います。\n保存先から取り直すか、\n別のバックアップを選んでください。',
     },
   },
 } as const;
