@@ -11,10 +11,16 @@ function renderRow(t: Translate, { type, usedCount, dailyAverage }: DressingSumm
   const stock = type.isArchived
     ? t('report.dressings.archived')
     : formatDressingCount(type.stock, type.unit);
+  const unit = t(`common.dressingUnits.${type.unit}`);
+  // `0.0` would read as no use at all.
+  const average =
+    dailyAverage === 0
+      ? t('report.dressings.belowMinimum', { unit })
+      : dailyAverage.toFixed(1) + unit;
   return html`<tr>
     <td>${formatDressingName(type)}</td>
     <td><b>${formatDressingCount(usedCount, type.unit)}</b></td>
-    <td>${dailyAverage.toFixed(1)}${t(`common.dressingUnits.${type.unit}`)}</td>
+    <td>${average}</td>
     <td>${stock}</td>
   </tr>`;
 }

@@ -13,7 +13,8 @@ function renderPartNotice(t: Translate, { partNumber, partCount, records }: Repo
   });
   const remark = t(partNumber === 1 ? 'report.summaryCoversAllParts' : 'report.summaryInFirstPart');
   return html`<p class="part">
-    <b class="tag">${t('report.part', { partNumber, partCount })}</b> ${contents}<br />${remark}
+    <b class="tag">${t('report.part', { partNumber, partCount })}</b> ${contents}
+    <small>${remark}</small>
   </p>`;
 }
 

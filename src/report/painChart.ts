@@ -16,10 +16,13 @@ import { renderHeading } from './elements';
 import { html, type Html } from './html';
 
 const CHART_WIDTH = 515;
-const PLOT = { left: 66, top: 7, width: 437, height: 80 };
+const PLOT = { left: 66, top: 7, width: 437, height: 90 };
 const AXIS_X = 56;
 const BASELINE_Y = PLOT.top + PLOT.height;
 const ROW_HEIGHT = 15;
+
+/** Coordinates are rounded, and a slit between two bars would read as a day with no record. */
+const BAR_OVERLAP = 0.2;
 
 /** A line over more days is an unreadable zigzag, so a longer period has bars and month ticks. */
 const MAX_LINE_DAYS = 92;
@@ -67,7 +70,11 @@ function renderLine({ areaPath, linePath, points, dotRadius }: ChartGeometry): H
 /** Bars start under the baseline, so that a day with pain 0 differs from one with no record. */
 function renderBars({ points }: ChartGeometry, dayCount: number): Html {
   const path = points.map(({ x, y }) => `M${x},${BASELINE_Y + 2}V${y}`).join('');
-  return html`<path class="bars" d="${path}" stroke-width="${PLOT.width / dayCount}" />`;
+  return html`<path
+    class="bars"
+    d="${path}"
+    stroke-width="${PLOT.width / dayCount + BAR_OVERLAP}"
+  />`;
 }
 
 function renderDoseRow(t: Translate, { doses, options }: Report): Html {
@@ -91,8 +98,8 @@ export function renderPainChart(t: Translate, report: Report, dailyPain: DailyLe
   return html`<section class="unbroken">
     ${renderHeading(t('report.chart.title'), t('report.chart.legend'))}
     <svg class="chart" viewBox="0 0 ${CHART_WIDTH} ${height}">
-      ${renderLevelAxis(t, geometry)} ${renderDateTicks(t, period, hasBars)}
-      ${hasBars ? renderBars(geometry, dayCount) : renderLine(geometry)}
+      ${hasBars && renderBars(geometry, dayCount)} ${renderLevelAxis(t, geometry)}
+      ${renderDateTicks(t, period, hasBars)} ${!hasBars && renderLine(geometry)}
       ${hasDoses && renderDoseRow(t, report)}
     </svg>
   </section>`;

@@ -1,28 +1,23 @@
-import { formatDate } from '../domain/dateFormat';
+import { formatFullDate } from '../domain/dateFormat';
 import { formatInteger } from '../domain/labels';
 import type { Translate } from '../i18n';
 import type { SiteSummary } from '../types/report';
-import type { LocalDate } from '../types/time';
 import { renderBodyMap } from './bodyMap';
 import { formatClinicalSites, renderHeading } from './elements';
 import { html, type Html } from './html';
 
-function renderRow(t: Translate, site: SiteSummary, createdOn: LocalDate): Html {
+function renderRow(t: Translate, site: SiteSummary): Html {
   return html`<tr>
     <td>${formatClinicalSites(t, [site.bodySite])}</td>
     <td>${formatInteger(site.recordCount)}${t('common.units.records')}</td>
     <td><b class="level pain-${site.highestPain}">${site.highestPain}</b></td>
     <td><b class="level pain-${site.latestPain}">${site.latestPain}</b></td>
-    <td>${formatDate(site.latestDate, createdOn)}</td>
+    <td>${formatFullDate(site.latestDate)}</td>
   </tr>`;
 }
 
 /** The body map beside a table with one row for each recorded site. */
-export function renderSiteTable(
-  t: Translate,
-  sites: readonly SiteSummary[],
-  createdOn: LocalDate,
-): Html {
+export function renderSiteTable(t: Translate, sites: readonly SiteSummary[]): Html {
   return html`<section class="sites">
     ${renderHeading(t('report.sites.title'), t('report.sites.legend'))} ${renderBodyMap(t, sites)}
     <table class="totals">
@@ -36,7 +31,7 @@ export function renderSiteTable(
         </tr>
       </thead>
       <tbody>
-        ${sites.map((site) => renderRow(t, site, createdOn))}
+        ${sites.map((site) => renderRow(t, site))}
       </tbody>
     </table>
   </section>`;

@@ -27,7 +27,7 @@ const BASE_STYLES = `
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { font: 9.5pt/1.5 ${SANS_SERIF}; color: ${COLORS.text}; overflow-wrap: anywhere; }
 h1, h2 { font-family: ${SERIF}; font-weight: 600; }
-h2 { display: flex; justify-content: space-between; align-items: baseline; padding: 12pt 0 4pt; font-size: 12.5pt; }
+h2 { display: flex; justify-content: space-between; align-items: baseline; padding: 13pt 0 5pt; font-size: 12.5pt; }
 small, figcaption, th, dt, .footnote { font: 8pt/1.5 ${SANS_SERIF}; color: ${COLORS.textSecondary}; }
 svg { display: block; width: 100%; }
 .unbroken, tr, .dose, .photos, .body-map { break-inside: avoid; page-break-inside: avoid; }
@@ -44,7 +44,8 @@ h1 .tag { margin-left: 6pt; vertical-align: 3pt; }
 .period { font-size: 11.5pt; font-weight: bold; }
 .identity { flex: none; width: 34%; font-size: 8.5pt; color: ${COLORS.textSecondary}; text-align: right; }
 .name-line { margin-top: 16pt; border-bottom: 0.75pt solid; text-align: left; }
-.part { padding-top: 9pt; line-height: 1.9; }
+.part { padding-top: 10pt; font-size: 9pt; }
+.part small { display: inline-block; }
 .part .tag { margin-right: 4pt; }
 `;
 
@@ -71,7 +72,7 @@ const SUMMARY_STYLES = `
 .body-map .skin { fill: ${COLORS.footer}; }
 .body-map .outline { fill: none; stroke: ${COLORS.text}; stroke-width: 3; }
 .totals { width: 100%; border-collapse: collapse; }
-.totals th, .totals td { padding: 2pt 3pt; border-bottom: 0.5pt solid ${RULE_COLOR}; text-align: right; white-space: nowrap; }
+.totals th, .totals td { padding: 1.5pt 3pt; border-bottom: 0.5pt solid ${RULE_COLOR}; text-align: right; white-space: nowrap; }
 .totals th { border-bottom-color: ${COLORS.accent}; }
 .totals tr > :first-child { text-align: left; white-space: normal; }
 .dressings th + th { width: 15%; }
@@ -79,7 +80,7 @@ const SUMMARY_STYLES = `
 
 const DETAIL_STYLES = `
 .dose { display: flex; padding: 2pt 3pt; border-top: 0.5pt solid ${RULE_COLOR}; }
-.dose time { flex: none; width: 150pt; }
+.dose time { flex: none; width: 33.3%; }
 article { padding-bottom: 7pt; }
 article:last-child { padding-bottom: 0; }
 h3 { display: flex; align-items: baseline; padding: 6pt 0 1pt; border-top: 0.75pt solid ${COLORS.inputBorder}; font-size: 10.5pt; }
@@ -88,7 +89,7 @@ h3 span { flex: 1; padding: 0 10pt; }
 h3 small { margin-right: 8pt; font-size: 9pt; color: inherit; }
 h3 .level { padding: 1pt 7pt; border-radius: 8pt; font-size: 9pt; }
 .facts { font-size: 9pt; }
-.facts span { margin-right: 10pt; }
+.facts span { display: inline-block; margin-right: 10pt; }
 .facts small { margin-right: 2pt; }
 .photos { display: flex; padding-top: 4pt; }
 .photos figure { width: 32.4%; }

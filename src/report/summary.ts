@@ -54,7 +54,7 @@ export function renderSummary(t: Translate, report: Report): Html {
     renderFigures(t, summary),
     renderFootnote(t, report),
     renderPainChart(t, report, summary.dailyPain),
-    renderSiteTable(t, summary.sites, report.createdOn),
+    renderSiteTable(t, summary.sites),
     renderDressingTable(t, summary),
   ]}`;
 }

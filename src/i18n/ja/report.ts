@@ -37,6 +37,7 @@ export const report = {
     type: '種類',
     used: '期間の使用',
     dailyAverage: '1日あたり',
+    belowMinimum: '0.1{{unit}}未満',
     stock: '現在の在庫',
     archived: '使用終了',
     none: 'この期間に、被覆材の記録はありません。',
