@@ -30,32 +30,37 @@ export default function ShareScreen(): ReactElement {
     if (request) flow.startSharing(request);
   }
 
+  // キャンセル never takes the position of the control that started the build, where the second tap
+  // of a double tap would press it. A choice in the body starts it in the oversize step only.
   function renderBody(): ReactNode {
-    if (progress) return <BuildProgress progress={progress} onCancel={flow.cancelBuild} />;
+    if (progress) {
+      const onCancel = step?.kind === 'oversize' ? undefined : flow.cancelBuild;
+      return <BuildProgress progress={progress} onCancel={onCancel} />;
+    }
     if (!step) return <ShareFields form={form} />;
     if (step.kind === 'delivered') return <DeliveryResult step={step} />;
     return <OversizeChoiceList step={step} flow={flow} onChangeContent={form.changeContent} />;
   }
 
-  // The footer stays during a build, so that the second tap of a double tap cannot reach キャンセル.
-  function renderFooter(isBusy: boolean): ReactNode {
+  function renderFooter(): ReactNode {
+    const isBusy = progress !== null;
     if (!step) return <SendActions isDisabled={isBusy} onSend={sendReport} />;
     if (step.kind === 'delivered') {
       return <DeliveryActions step={step} isDisabled={isBusy} onSendPart={flow.sendPart} />;
     }
     return (
       <Button
-        label={t('share.oversize.changeOptions')}
+        label={t(isBusy ? 'common.cancel' : 'share.oversize.changeOptions')}
         variant="secondary"
         size="large"
-        isDisabled={isBusy}
-        onPress={flow.returnToOptions}
+        isDisabled={progress?.stage === 'opening'}
+        onPress={isBusy ? flow.cancelBuild : flow.returnToOptions}
       />
     );
   }
 
   return (
-    <StackScreen title={t('share.title')} footer={renderFooter(progress !== null)}>
+    <StackScreen title={t('share.title')} footer={renderFooter()}>
       {renderBody()}
     </StackScreen>
   );

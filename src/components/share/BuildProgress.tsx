@@ -19,7 +19,8 @@ function computeFraction(progress: ShareProgress): number {
 
 interface BuildProgressProps {
   progress: ShareProgress;
-  onCancel: () => void;
+  /** Omit it if the screen shows キャンセル elsewhere. */
+  onCancel?: () => void;
 }
 
 /** The step in which a PDF is built. */
@@ -34,7 +35,7 @@ export function BuildProgress({ progress, onCancel }: BuildProgressProps): React
         })
       : t(`share.progress.${progress.stage}`);
   return (
-    <ScrollContent>
+    <ScrollContent style={{ justifyContent: 'center' }}>
       <StepHeading
         icon="document-text-outline"
         title={t(isBuilt ? 'share.progress.builtTitle' : 'share.progress.title')}

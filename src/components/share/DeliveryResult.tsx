@@ -27,7 +27,7 @@ export function DeliveryResult({ step }: { step: DeliveredStep }): ReactElement 
   const { recipient } = step.job.request;
   const usedShareSheet = status === 'sheetOpened' || status === 'sheetOpenedInsteadOfMail';
   return (
-    <ScrollContent>
+    <ScrollContent style={{ justifyContent: 'center' }}>
       <StepHeading
         icon={STATUS_ICONS[status]}
         title={t(`share.delivery.${status}.title`)}

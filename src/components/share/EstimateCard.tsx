@@ -33,7 +33,7 @@ export function EstimateCard({ estimate }: { estimate: ShareEstimate | null }): 
           <AppText variant="caption" color="textSecondary">
             {t('share.estimate.title')}
           </AppText>
-          {estimate && estimate.recordCount > 0 ? (
+          {estimate ? (
             <Figure value={formatMegabytes(estimate.bytes)} unit={t('share.megabytes')} />
           ) : (
             <Figure value={t('share.estimate.unknown')} color="textSecondary" />

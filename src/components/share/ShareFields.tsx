@@ -12,7 +12,7 @@ import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SwitchRow } from '../ui/SwitchRow';
 import { EstimateCard } from './EstimateCard';
-import { EstimateNotice } from './EstimateNotice';
+import { EstimatePanel } from './EstimatePanel';
 import { PeriodSection } from './PeriodSection';
 import { RecipientField } from './RecipientField';
 
@@ -57,9 +57,10 @@ export function ShareFields({ form }: { form: ShareForm }): ReactElement {
               />
             </Section>
           )}
-          <EstimateCard estimate={form.periodError ? null : estimate} />
-          {!form.periodError && (
-            <EstimateNotice estimate={estimate} compression={options.compression} />
+          {form.periodError ? (
+            <EstimateCard estimate={null} />
+          ) : (
+            <EstimatePanel estimate={estimate} compression={options.compression} />
           )}
           <RecipientField form={form} />
         </ScrollContent>

@@ -53,7 +53,7 @@ export const share = {
     estimatedTitle: 'PDFが約{{size}}MBになります',
     renderedTitle: 'PDFが{{size}}MBになりました',
     renderedPartTitle: '{{partNumber}}通目が{{size}}MBになりました',
-    message: '10MBを超えると、メールで届かないことがあります。送り方を選んでください。',
+    message: 'メールでは届かないことがある大きさです。\n送り方を選んでください。',
     compress: '強めに圧縮して送る',
     compressDescription: '写真をすべて残して、画質を下げます',
     omitPhotos: '写真なしで送る',
@@ -72,21 +72,21 @@ export const share = {
     sent: { title: 'メールを送りました', message: '控えは、メールアプリの送信済みに残ります。' },
     saved: {
       title: '下書きに保存しました',
-      message: 'まだ送っていません。メールアプリの下書きから送れます。',
+      message: 'まだ送っていません。\nメールアプリの下書きから送れます。',
     },
     cancelled: { title: 'メールは送っていません', message: '同じ内容で、もう一度送れます。' },
     mailOpened: {
       title: 'メールアプリを開きました',
-      message: '送れたかどうかは、メールアプリで確かめてください。',
+      message: '送れたかは、メールアプリでご確認ください。',
     },
     sheetOpened: {
       title: '共有の画面を開きました',
-      message: '送れたかどうかは、選んだアプリで確かめてください。',
+      message: '送れたかは、選んだアプリでご確認ください。',
     },
     sheetOpenedInsteadOfMail: {
       title: '共有の画面を開きました',
       message:
-        'この端末のメールを使えなかったため、ほかの方法に切り替えました。送れたかどうかは、選んだアプリで確かめてください。',
+        'この端末では、メールを開けませんでした。\n送れたかは、選んだアプリでご確認ください。',
     },
     missingPhotosTitle: '写真{{photos}}枚が見つかりませんでした',
     missingPhotos: 'PDFでは、その場所に「見つかりません」と表示しています。',
