@@ -27,7 +27,7 @@ export function AppText({
       {...textProps}
       style={[
         TYPOGRAPHY[variant],
-        { color: colors[color], flexShrink: 1 },
+        { color: colors[color], flexShrink: 1, minWidth: 0 },
         isCentered && { textAlign: 'center' },
         style,
       ]}
