@@ -8,6 +8,8 @@ export interface PreviewOptions {
   conditions?: ConditionName[];
   /** Statements that run once, after the scenario has loaded. */
   sql?: string;
+  /** Writes to IndexedDB only on `saveState`, so that timings leave that write out. */
+  isAutosaveDisabled?: boolean;
 }
 
 /** What a browser test can call once the app has started. */
@@ -16,6 +18,8 @@ export interface PreviewControls {
   applyCondition: (name: ConditionName) => void;
   /** Writes the database and the photos to IndexedDB now. */
   saveState: () => Promise<void>;
+  /** The `performance.now()` at which the data had loaded and the app could start. */
+  readyAt: number;
 }
 
 declare global {

@@ -3,19 +3,21 @@ import { readSettings } from '../src/database/settings';
 import type { AppDependencies } from '../src/services/dependencies';
 import type { PreviewControls, PreviewOptions } from './automation';
 import { CONDITIONS } from './conditions';
-import { enableAutosave, restoreState } from './persistence';
+import { createStateSaver, enableAutosave, restoreState } from './persistence';
 import { SCENARIO_PARAMETER } from './scenarioParameter';
 import { parseScenarioName, SCENARIOS } from './scenarios';
 import { createBrowserDevice } from './standIns/browserDevice';
 
 /** Starts from the scenario that the URL names, or else from the state that the browser stored. */
-async function startPreview({ fixedTime, sql = '' }: PreviewOptions): Promise<PreviewControls> {
+async function startPreview(options: PreviewOptions): Promise<PreviewControls> {
+  const { fixedTime, sql = '', isAutosaveDisabled } = options;
   const scenarioName = parseScenarioName(SCENARIO_PARAMETER);
   const device = createBrowserDevice(fixedTime);
   if (!scenarioName) await restoreState(device);
 
   const dependencies = { ...device, database: await openAppDatabase(device.sqliteDriver) };
-  const saveState = enableAutosave(dependencies);
+  const saveState = createStateSaver(dependencies);
+  if (!isAutosaveDisabled) enableAutosave(dependencies.database, saveState);
   if (scenarioName) {
     await SCENARIOS[scenarioName](dependencies);
     await dependencies.database.write((executor) => executor.execute(sql));
@@ -23,7 +25,12 @@ async function startPreview({ fixedTime, sql = '' }: PreviewOptions): Promise<Pr
 
   const { isOnboardingComplete } = await dependencies.database.read(readSettings);
   device.reminderScheduler.permissionStatus = isOnboardingComplete ? 'granted' : 'undetermined';
-  return { dependencies, applyCondition: (name) => CONDITIONS[name](dependencies), saveState };
+  return {
+    dependencies,
+    applyCondition: (name) => CONDITIONS[name](dependencies),
+    saveState,
+    readyAt: performance.now(),
+  };
 }
 
 export async function createPreviewDependencies(): Promise<AppDependencies> {

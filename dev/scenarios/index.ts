@@ -11,6 +11,7 @@ export const SCENARIOS = {
   onboarded: ({ database }) =>
     database.write((sql) => updateSettings(sql, { isOnboardingComplete: true })),
   sample: (dependencies) => insertHistory(dependencies, listSampleRecords(), createSkinImage),
+  small: (dependencies) => insertHistory(dependencies, listUniformRecords(200), createSkinImage),
   large: (dependencies) => insertHistory(dependencies, listUniformRecords(20_000), createSkinImage),
 } satisfies Record<string, (dependencies: BrowserDependencies) => Promise<void>>;
 

@@ -5,7 +5,7 @@ import { describeSymptoms, getCyclicItem, toSymptomLevel } from './symptoms';
 
 /** 20,000 records then span ten years. */
 const RECORDS_PER_DAY = 5.5;
-const PHOTOS_PER_RECORD = 3;
+export const PHOTOS_PER_RECORD = 3;
 
 // The lengths of the cyclic lists have no common factor, so their values are independent.
 const COMMON_SITES: BodySite[] = ['left_knee', 'right_elbow', 'back', 'left_hand', 'right_ankle'];

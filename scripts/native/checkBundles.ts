@@ -10,7 +10,7 @@ interface ExportMetadata {
   fileMetadata: Record<Platform, { bundle: string }>;
 }
 
-const MAX_ANDROID_BUNDLE_BYTES = 4_000_000;
+export const MAX_ANDROID_BUNDLE_BYTES = 4_000_000;
 
 const FORBIDDEN_PATH_PREFIXES = [
   '/dev/',
@@ -60,13 +60,17 @@ function checkSources(platform: Platform, bundlePath: string): Check[] {
   ];
 }
 
-export function checkBundles(exportDirectory: string): Check[] {
+export function getBundlePath(exportDirectory: string, platform: Platform): string {
   const { fileMetadata } = readJson<ExportMetadata>(path.join(exportDirectory, 'metadata.json'));
-  const androidBundlePath = path.join(exportDirectory, fileMetadata.android.bundle);
+  return path.join(exportDirectory, fileMetadata[platform].bundle);
+}
+
+export function checkBundles(exportDirectory: string): Check[] {
+  const androidBundlePath = getBundlePath(exportDirectory, 'android');
   const androidBytes = statSync(androidBundlePath).size;
 
   return [
-    ...checkSources('ios', path.join(exportDirectory, fileMetadata.ios.bundle)),
+    ...checkSources('ios', getBundlePath(exportDirectory, 'ios')),
     ...checkSources('android', androidBundlePath),
     createCheck(
       `android bundle: ${androidBytes} bytes of Hermes bytecode, at most ${MAX_ANDROID_BUNDLE_BYTES}`,

@@ -1,7 +1,10 @@
 import { encode } from 'jpeg-js';
 
-const SKIN_COLOR = [236, 196, 170];
-const WOUND_COLOR = [204, 108, 104];
+const COLOR_CHANNELS = [
+  { skin: 236, wound: 204 },
+  { skin: 196, wound: 108 },
+  { skin: 170, wound: 104 },
+];
 
 /** Returns a real JPEG of a red patch on skin. Each `index` gives different bytes. */
 export function createTestPhoto(index: number, width = 800, height = 600): Buffer {
@@ -11,8 +14,8 @@ export function createTestPhoto(index: number, width = 800, height = 600): Buffe
     const offsetX = (pixelIndex % width) - width / 2;
     const offsetY = Math.floor(pixelIndex / width) - height / 2;
     const redness = Math.exp(-(offsetX ** 2 + offsetY ** 2) / radius ** 2);
-    SKIN_COLOR.forEach((skin, channel) => {
-      data[pixelIndex * 4 + channel] = skin + (WOUND_COLOR[channel] - skin) * redness;
+    COLOR_CHANNELS.forEach(({ skin, wound }, channel) => {
+      data[pixelIndex * 4 + channel] = skin + (wound - skin) * redness;
     });
   }
   return encode({ data, width, height }, 90).data;
