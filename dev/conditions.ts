@@ -37,9 +37,6 @@ export const CONDITIONS = {
     const read = restrictToSettings(database.read);
     database.read = (task) => read(task).catch(hangForever);
   },
-  writeFailure: ({ database }) => {
-    database.write = rejectCall;
-  },
   slowWrite: ({ database }) => {
     database.write = hangForever;
   },
@@ -56,9 +53,6 @@ export const CONDITIONS = {
   },
   cameraDenied: ({ photoPicker }) => {
     photoPicker.takePhoto = () => Promise.resolve({ status: 'denied' });
-  },
-  libraryDenied: ({ photoPicker }) => {
-    photoPicker.pickPhotos = () => Promise.resolve({ status: 'denied' });
   },
   photoImportFailure: ({ imageProcessor }) => {
     imageProcessor.encodeJpeg = rejectCall;
