@@ -142,3 +142,23 @@ test('the switch in the viewer marks the photo as sensitive', async () => {
 
   expect((await readStoredRecord(dependencies, recordId)).photos[0].isSensitive).toBe(true);
 });
+
+test('the next photo starts unzoomed', async () => {
+  await renderDetailWithPhotos({}, {});
+  await pressControl('写真1');
+  await pressControl('拡大');
+
+  await pressControl('次の写真');
+
+  expect(await findControl('縮小')).toBeDisabled();
+});
+
+test('the back swipe is disabled while the photo is zoomed', async () => {
+  await renderDetailWithPhotos({});
+  await pressControl('写真1');
+  expect(screen.UNSAFE_queryAllByProps({ gestureEnabled: false })).toHaveLength(0);
+
+  await pressControl('拡大');
+
+  expect(screen.UNSAFE_queryAllByProps({ gestureEnabled: false })).not.toHaveLength(0);
+});

@@ -6,9 +6,9 @@ import * as v from 'valibot';
 
 import { PhotoViewer } from '../../../src/components/photos/PhotoViewer';
 import { SensitivePhotoSwitch } from '../../../src/components/photos/SensitivePhotoSwitch';
+import { ViewerScreen } from '../../../src/components/photos/ViewerScreen';
 import { NotFoundState } from '../../../src/components/ui/NotFoundState';
 import { QueryContent } from '../../../src/components/ui/QueryContent';
-import { StackScreen } from '../../../src/components/ui/StackScreen';
 import { formatDateTime } from '../../../src/domain/dateFormat';
 import { formatBodySites } from '../../../src/domain/labels';
 import { BodySiteSchema, IntegerParameterSchema } from '../../../src/domain/routeParameters';
@@ -16,7 +16,6 @@ import { toWallTime } from '../../../src/domain/time';
 import { loadViewedPhoto, setPhotoSensitivity } from '../../../src/services/photoViewer';
 import { useRouteParameters } from '../../../src/state/navigation';
 import { useServiceMutation, useServiceQuery } from '../../../src/state/queries';
-import { ThemeProvider } from '../../../src/state/theme';
 import { useToday } from '../../../src/state/time';
 import { useAction } from '../../../src/state/useAction';
 
@@ -37,13 +36,11 @@ export default function PhotoScreen(): ReactElement {
 
   if (!query.data) {
     return (
-      <ThemeProvider preference="dark">
-        <StackScreen title={t('records.detail.photos')}>
-          <QueryContent query={query} skeletonHeights={[420]}>
-            {() => <NotFoundState title={t('records.photo.notFoundTitle')} />}
-          </QueryContent>
-        </StackScreen>
-      </ThemeProvider>
+      <ViewerScreen title={t('records.detail.photos')}>
+        <QueryContent query={query} skeletonHeights={[420]}>
+          {() => <NotFoundState title={t('records.photo.notFoundTitle')} />}
+        </QueryContent>
+      </ViewerScreen>
     );
   }
 
