@@ -22,6 +22,7 @@ async function renderListWithTwoRecords() {
     note: '朝は落ち着いていた',
   });
   await renderApp({ dependencies, initialUrl: '/records' });
+  return dependencies;
 }
 
 test('groups records under their days, newest first', async () => {
@@ -120,4 +121,15 @@ test('a record just saved is not hidden by an earlier filter', async () => {
   await pressControl('保存');
 
   expect(await findControl('1月10日 20:15')).toBeVisible();
+});
+
+test('the search field shows its text again after a failed read', async () => {
+  const { database } = await renderListWithTwoRecords();
+  await pressControl('検索');
+  jest.spyOn(database, 'read').mockRejectedValueOnce(new Error('Simulated read failure'));
+  await typeText('メモの言葉', '落ち着');
+
+  await pressControl('もう一度試す');
+
+  expect(await screen.findByDisplayValue('落ち着')).toBeVisible();
 });

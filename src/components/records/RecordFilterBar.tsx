@@ -19,7 +19,9 @@ export function RecordFilterBar({ filter }: { filter: RecordFilter }): ReactElem
   const { t } = useTranslation();
   const { bodySite, painLevel, searchText } = filter;
   const [openDialog, setOpenDialog] = useState<'site' | 'pain' | null>(null);
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  // A failed read unmounts this bar, and the filter outlives it.
+  const [initialSearchText, setInitialSearchText] = useState(searchText || null);
+  const isSearchOpen = initialSearchText !== null;
   const siteLabel = bodySite ? t(`body.sites.${bodySite}`) : undefined;
 
   function applyFilter(changes: Partial<RecordFilter>): void {
@@ -29,7 +31,7 @@ export function RecordFilterBar({ filter }: { filter: RecordFilter }): ReactElem
 
   function toggleSearch(): void {
     updateRecordFilter({ searchText: '' });
-    setIsSearchOpen(!isSearchOpen);
+    setInitialSearchText(isSearchOpen ? null : '');
   }
 
   return (
@@ -63,6 +65,7 @@ export function RecordFilterBar({ filter }: { filter: RecordFilter }): ReactElem
         <TextField
           label={t('records.list.searchField')}
           placeholder={t('records.list.searchPlaceholder')}
+          defaultValue={initialSearchText}
           autoFocus
           returnKeyType="search"
           onChangeText={(text) => updateRecordFilter({ searchText: text })}
