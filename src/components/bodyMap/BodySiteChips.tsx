@@ -11,6 +11,8 @@ import { WrapRow } from '../ui/WrapRow';
 interface BodySiteChipsProps {
   selectedSites: readonly BodySite[];
   onSitePress: (site: BodySite) => void;
+  /** Lays the four groups out two by two, where one line is too narrow for them. */
+  isNarrow?: boolean;
 }
 
 function findGroup(site: BodySite | undefined): BodySiteGroup {
@@ -27,16 +29,26 @@ function splitBySide(sites: readonly BodySite[]): BodySite[][] {
 }
 
 /** A labelled chip for every site, one group at a time, starting with the first selected site's. */
-export function BodySiteChips({ selectedSites, onSitePress }: BodySiteChipsProps): ReactElement {
+export function BodySiteChips({
+  selectedSites,
+  onSitePress,
+  isNarrow = false,
+}: BodySiteChipsProps): ReactElement {
   const { t } = useTranslation();
   const [group, setGroup] = useState(() => findGroup(selectedSites[0]));
+  const groupLines = isNarrow
+    ? [BODY_SITE_GROUPS.slice(0, 2), BODY_SITE_GROUPS.slice(2)]
+    : [BODY_SITE_GROUPS];
   return (
     <>
-      <SegmentedControl
-        options={BODY_SITE_GROUPS.map((value) => ({ value, label: t(`body.groups.${value}`) }))}
-        value={group}
-        onChange={setGroup}
-      />
+      {groupLines.map((groups) => (
+        <SegmentedControl
+          key={groups[0]}
+          options={groups.map((value) => ({ value, label: t(`body.groups.${value}`) }))}
+          value={group}
+          onChange={setGroup}
+        />
+      ))}
       {splitBySide(BODY_SITES_BY_GROUP[group]).map((sites) => (
         <WrapRow key={sites[0]}>
           {sites.map((site) => (

@@ -32,7 +32,7 @@ export function BodySiteDialog({
         onPress={() => onSelect(null)}
       />
       <Divider />
-      <BodySiteChips selectedSites={value ? [value] : []} onSitePress={onSelect} />
+      <BodySiteChips selectedSites={value ? [value] : []} onSitePress={onSelect} isNarrow />
       <Divider />
       <Button label={t('common.cancel')} variant="secondary" onPress={onCancel} />
     </Dialog>
