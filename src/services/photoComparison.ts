@@ -1,13 +1,16 @@
 import { readNextSitePhoto, readSitePhoto } from '../database/sitePhotos';
+import { getYearStartCursor } from '../domain/photoCursor';
+import { toZonedTime } from '../domain/time';
 import type { BodySite } from '../types/bodySite';
 import type { ComparisonSelection, PhotoOrder, SitePhoto } from '../types/siteHistory';
+import type { ZonedTime } from '../types/time';
 import type { AppDependencies } from './dependencies';
 
 export type PhotoComparison = { older: SitePhoto; newer: SitePhoto } | null;
 
 /**
  * Returns the chosen photos in date order, or null if the site has none. The earliest and the
- * latest stand in for a photo that was not chosen or no longer belongs to the site.
+ * latest are the defaults for a photo that was not chosen or no longer belongs to the site.
  */
 export function loadPhotoComparison(
   { database }: AppDependencies,
@@ -33,14 +36,29 @@ export function loadPhotoComparison(
   });
 }
 
-/** Returns each year from the site's earliest photo to its latest. */
-export async function listSitePhotoYears(
-  dependencies: AppDependencies,
+function getYear({ localDate }: ZonedTime): number {
+  return Number(localDate.slice(0, 4));
+}
+
+/** Returns the years in which the site has a photo, in ascending order. */
+export function listSitePhotoYears(
+  { database, clock }: AppDependencies,
   bodySite: BodySite,
 ): Promise<number[]> {
-  const extremes = await loadPhotoComparison(dependencies, bodySite, {});
-  if (!extremes) return [];
-  const firstYear = Number(extremes.older.takenAt.localDate.slice(0, 4));
-  const lastYear = Number(extremes.newer.takenAt.localDate.slice(0, 4));
-  return Array.from({ length: lastYear - firstYear + 1 }, (_, index) => firstYear + index);
+  return database.read(async (sql) => {
+    const years = new Set<number>();
+    let photo = await readNextSitePhoto(sql, bodySite, 'oldestFirst', null);
+    while (photo) {
+      years.add(getYear(photo.takenAt));
+      // The cursor is in the current time zone, where the photo's year can differ from its own.
+      const nextYear = getYear(toZonedTime(photo.takenAt.epochMs, clock)) + 1;
+      photo = await readNextSitePhoto(
+        sql,
+        bodySite,
+        'oldestFirst',
+        getYearStartCursor(nextYear, clock),
+      );
+    }
+    return [...years];
+  });
 }

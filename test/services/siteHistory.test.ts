@@ -1,5 +1,6 @@
 import { readSiteSummaries } from '../../src/database/siteHistory';
 import { readSitePhotoPage, SITE_PHOTO_PAGE_SIZE } from '../../src/database/sitePhotos';
+import { listSitePhotoYears } from '../../src/services/photoComparison';
 import { loadSiteHistory } from '../../src/services/siteHistory';
 import { createFakeDependencies } from '../fakes';
 import { addPhoto, addRecord, buildZonedTime } from '../support/recordBuilders';
@@ -105,4 +106,13 @@ test('photo pages neither skip nor repeat photos that share a time', async () =>
 
   const ids = [...firstPage.photos, ...secondPage.photos].map(({ id }) => id);
   expect(ids).toEqual(Array.from({ length: photoCount }, (_, index) => photoCount - index));
+});
+
+test('the years to pick from leave out those with no photo', async () => {
+  await addPhotoOn('2027-01-05');
+  await addPhotoOn('2026-12-31');
+  await addPhotoOn('2026-03-01');
+  await addPhotoOn('2027-01-10', { exifTakenAt: buildZonedTime(dependencies, '2000-01-01') });
+
+  expect(await listSitePhotoYears(dependencies, 'left_hand')).toEqual([2000, 2026, 2027]);
 });

@@ -20,11 +20,18 @@ interface TimelineProps {
   query: Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isError' | 'fetchNextPage'>;
   /** Scrolls with the rows. */
   header: ReactNode;
+  selectedPhotoId?: number;
   onPhotoPress?: (photo: SitePhoto) => void;
 }
 
 /** A virtualised list of records or photos that loads the next page as its end comes near. */
-export function Timeline({ rows, query, header, onPhotoPress }: TimelineProps): ReactElement {
+export function Timeline({
+  rows,
+  query,
+  header,
+  selectedPhotoId,
+  onPhotoPress,
+}: TimelineProps): ReactElement {
   const { t } = useTranslation();
 
   function loadNextPage(): void {
@@ -36,12 +43,15 @@ export function Timeline({ rows, query, header, onPhotoPress }: TimelineProps): 
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      renderItem={({ item }) => <TimelineRowView row={item} onPhotoPress={onPhotoPress} />}
+      renderItem={({ item }) => (
+        <TimelineRowView row={item} selectedPhotoId={selectedPhotoId} onPhotoPress={onPhotoPress} />
+      )}
       onEndReached={query.hasNextPage && !query.isError ? loadNextPage : undefined}
       onEndReachedThreshold={1.5}
       // Otherwise a record added at the top would be scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={
         <View style={styles.footer}>

@@ -11,11 +11,16 @@ import { RecordRow } from './RecordRow';
 
 interface TimelineRowViewProps {
   row: TimelineRow;
+  selectedPhotoId?: number;
   onPhotoPress?: (photo: SitePhoto) => void;
 }
 
 /** A heading, a record's card or a line of photos. */
-export function TimelineRowView({ row, onPhotoPress }: TimelineRowViewProps): ReactElement {
+export function TimelineRowView({
+  row,
+  selectedPhotoId,
+  onPhotoPress,
+}: TimelineRowViewProps): ReactElement {
   const { t } = useTranslation();
   switch (row.type) {
     case 'heading':
@@ -43,7 +48,12 @@ export function TimelineRowView({ row, onPhotoPress }: TimelineRowViewProps): Re
               key={columnIndex}
               photo={item}
               label={label}
-              caption={t('symptoms.pain', { level: item.painLevel })}
+              caption={
+                item.id === selectedPhotoId
+                  ? t('siteHistory.comparison.selected')
+                  : t('symptoms.pain', { level: item.painLevel })
+              }
+              isSelected={item.id === selectedPhotoId}
               onPress={() => onPhotoPress?.(item)}
               style={styles.photo}
             />

@@ -35,9 +35,15 @@ export function ComparedPhoto({
   return (
     <Control
       label={label}
-      hint={`${date} ${t('symptoms.pain', { level: photo.painLevel })}`}
+      hint={[
+        date,
+        t('symptoms.pain', { level: photo.painLevel }),
+        photo.isSensitive && t('records.photo.hidden'),
+      ]
+        .filter(Boolean)
+        .join(' ')}
       onPress={() => router.push(`/photo/${photo.id}?site=${bodySite}`)}
-      titleProps={{ variant: 'captionStrong', color: 'accent' }}
+      titleProps={{ variant: 'captionStrong', color: 'accent', maxFontSizeMultiplier: 1.4 }}
       style={styles.side}
     >
       {(title) => (

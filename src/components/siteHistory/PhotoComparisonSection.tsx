@@ -5,23 +5,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { formatInteger } from '../../domain/labels';
+import { computeSharedAspectRatio } from '../../domain/photoFrame';
 import { countDaysBetween } from '../../domain/time';
 import type { PhotoComparison } from '../../services/photoComparison';
 import { updateComparison } from '../../state/siteHistory';
 import type { BodySite } from '../../types/bodySite';
 import type { ComparisonSlot } from '../../types/siteHistory';
-import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
 import { Section } from '../ui/Section';
 import { Tag } from '../ui/Tag';
 import { ComparedPhoto } from './ComparedPhoto';
+import { EmptyPhotoSlot } from './EmptyPhotoSlot';
+import { NoPhotoState } from './NoPhotoState';
 
 const SLOTS: readonly ComparisonSlot[] = ['older', 'newer'];
-const MIN_ASPECT_RATIO = 3 / 4;
-const MAX_ASPECT_RATIO = 4 / 3;
 
 interface PhotoComparisonSectionProps {
   bodySite: BodySite;
@@ -41,20 +40,14 @@ export function PhotoComparisonSection({
     return (
       <Section title={title}>
         <Card>
-          <EmptyState
-            size="compact"
-            icon="camera-outline"
-            title={t('siteHistory.comparison.noPhotoTitle')}
-            message={t('siteHistory.comparison.noPhotoMessage')}
-          />
+          <NoPhotoState size="compact" />
         </Card>
       </Section>
     );
   }
 
   const { older, newer } = comparison;
-  const meanAspectRatio = Math.sqrt((older.width / older.height) * (newer.width / newer.height));
-  const aspectRatio = Math.min(MAX_ASPECT_RATIO, Math.max(MIN_ASPECT_RATIO, meanAspectRatio));
+  const aspectRatio = computeSharedAspectRatio(older, newer);
   if (photoCount === 1) {
     return (
       <Section title={title}>
@@ -65,9 +58,7 @@ export function PhotoComparisonSection({
             bodySite={bodySite}
             aspectRatio={aspectRatio}
           />
-          <AppText variant="control" color="textSecondary" style={styles.onePhotoMessage}>
-            {t('siteHistory.comparison.onePhotoMessage')}
-          </AppText>
+          <EmptyPhotoSlot />
         </Card>
       </Section>
     );
@@ -116,5 +107,4 @@ export function PhotoComparisonSection({
 const styles = StyleSheet.create({
   card: { padding: SPACING.md },
   row: { flexDirection: 'row', gap: 10 },
-  onePhotoMessage: { flex: 1, alignSelf: 'center', paddingHorizontal: SPACING.xs },
 });

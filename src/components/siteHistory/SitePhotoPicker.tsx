@@ -1,20 +1,22 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { resolveWallTime } from '../../domain/time';
+import { getYearStartCursor } from '../../domain/photoCursor';
 import { buildPhotoTimeline } from '../../domain/timeline';
 import { listSitePhotoYears } from '../../services/photoComparison';
 import { useDependencies } from '../../state/dependencies';
 import { navigateBack } from '../../state/navigation';
 import { useServiceQuery } from '../../state/queries';
-import { updateComparison, useSitePhotoPages } from '../../state/siteHistory';
+import { updateComparison, useComparisonStore, useSitePhotoPages } from '../../state/siteHistory';
 import { useToday } from '../../state/time';
 import type { BodySite } from '../../types/bodySite';
-import type { ComparisonSlot, PhotoCursor } from '../../types/siteHistory';
+import type { ComparisonSlot } from '../../types/siteHistory';
 import { Timeline } from '../records/Timeline';
 import { Chip } from '../ui/Chip';
 import { QueryContent } from '../ui/QueryContent';
+import { ScrollContent } from '../ui/ScrollContent';
 import { WrapRow } from '../ui/WrapRow';
+import { NoPhotoState } from './NoPhotoState';
 
 /** A site's photos to compare, starting at the end that `slot` names or at a chosen year. */
 export function SitePhotoPicker({
@@ -32,48 +34,58 @@ export function SitePhotoPicker({
     listSitePhotoYears(dependencies, bodySite),
   );
 
-  function getYearCursor(year: number): PhotoCursor {
-    const localDate = `${slot === 'older' ? year : year + 1}-01-01`;
-    return { takenAt: resolveWallTime({ localDate, minuteOfDay: 0 }, clock).epochMs, id: 0 };
-  }
-
+  const isOlderSlot = slot === 'older';
   const query = useSitePhotoPages(
     bodySite,
-    slot === 'older' ? 'oldestFirst' : 'newestFirst',
-    startYear === null ? null : getYearCursor(startYear),
+    isOlderSlot ? 'oldestFirst' : 'newestFirst',
+    startYear === null ? null : getYearStartCursor(isOlderSlot ? startYear : startYear + 1, clock),
   );
-  const rows = useMemo(
-    () => buildPhotoTimeline(query.data?.flatMap((page) => page.photos) ?? [], today),
-    [query.data, today],
-  );
-  const orderedYears = slot === 'older' ? years : [...years].reverse();
+
+  // The other slot's photo is left out, so that no photo is compared with itself.
+  const selection = useComparisonStore((selections) => selections[bodySite]);
+  const excludedPhotoId = selection?.[isOlderSlot ? 'newer' : 'older'];
+  const rows = useMemo(() => {
+    const photos = query.data?.flatMap((page) => page.photos) ?? [];
+    return buildPhotoTimeline(
+      photos.filter(({ id }) => id !== excludedPhotoId),
+      today,
+    );
+  }, [query.data, excludedPhotoId, today]);
+  const orderedYears = isOlderSlot ? years : [...years].reverse();
 
   return (
     <QueryContent query={query} skeletonHeights={[150, 150, 150]}>
-      {() => (
-        <Timeline
-          rows={rows}
-          query={query}
-          onPhotoPress={(photo) => {
-            updateComparison(bodySite, { [slot]: photo.id });
-            navigateBack();
-          }}
-          header={
-            years.length > 1 && (
-              <WrapRow>
-                {orderedYears.map((year) => (
-                  <Chip
-                    key={year}
-                    label={t('siteHistory.comparison.year', { year })}
-                    isSelected={year === (startYear ?? orderedYears[0])}
-                    onPress={() => setStartYear(year)}
-                  />
-                ))}
-              </WrapRow>
-            )
-          }
-        />
-      )}
+      {(pages) =>
+        pages[0]?.photos.length === 0 ? (
+          <ScrollContent>
+            <NoPhotoState size="full" />
+          </ScrollContent>
+        ) : (
+          <Timeline
+            rows={rows}
+            query={query}
+            selectedPhotoId={selection?.[slot]}
+            onPhotoPress={(photo) => {
+              updateComparison(bodySite, { [slot]: photo.id });
+              navigateBack();
+            }}
+            header={
+              years.length > 1 && (
+                <WrapRow>
+                  {orderedYears.map((year) => (
+                    <Chip
+                      key={year}
+                      label={t('siteHistory.comparison.year', { year })}
+                      isSelected={year === (startYear ?? orderedYears[0])}
+                      onPress={() => setStartYear(year)}
+                    />
+                  ))}
+                </WrapRow>
+              )
+            }
+          />
+        )
+      }
     </QueryContent>
   );
 }
