@@ -1,7 +1,7 @@
 import { SYMPTOM_LEVELS } from '../constants/symptoms';
 import type { SymptomLevel } from '../types/record';
 import type { LocalDate, Period } from '../types/time';
-import { addLocalDays, countDaysBetween } from './time';
+import { countDaysBetween } from './time';
 
 const MAX_LEVEL = 5;
 const MIN_DOT_RADIUS = 1.5;
@@ -32,8 +32,8 @@ export interface ChartGeometry {
   /** SVG path data for the area under `linePath`. */
   areaPath: string;
   gridLines: { level: SymptomLevel; y: number }[];
-  /** The first, middle and last day. A short period has fewer. */
-  dateTicks: { localDate: LocalDate; x: number; anchor: 'start' | 'middle' | 'end' }[];
+  /** The plot's width divided by the number of days. */
+  dayWidth: number;
   /** Smaller for a long period, so that neighbouring dots stay apart. */
   dotRadius: number;
 }
@@ -66,6 +66,7 @@ export function computeChartGeometry(
 ): ChartGeometry {
   const lastDayIndex = countDaysBetween(period.startDate, period.endDate);
   const baselineY = plot.top + plot.height;
+  const dayWidth = plot.width / (lastDayIndex + 1);
 
   function getX(dayIndex: number): number {
     return roundCoordinate(
@@ -77,33 +78,19 @@ export function computeChartGeometry(
     return roundCoordinate(baselineY - (plot.height * level) / MAX_LEVEL);
   }
 
-  function createTick(
-    dayIndex: number,
-    anchor: 'start' | 'middle' | 'end',
-  ): ChartGeometry['dateTicks'][number] {
-    return { localDate: addLocalDays(period.startDate, dayIndex), x: getX(dayIndex), anchor };
-  }
-
   const points = levels.map((day) => ({
     ...day,
     x: getX(countDaysBetween(period.startDate, day.localDate)),
     y: getY(day.level),
   }));
   const runs = splitAtGaps(points);
-  const middleTicks =
-    lastDayIndex === 1 ? [] : [createTick(Math.floor(lastDayIndex / 2), 'middle')];
 
   return {
     points,
     linePath: runs.map((run) => `M${formatCoordinates(run)}`).join(''),
     areaPath: runs.map((run) => `M${formatCoordinates(run)}V${baselineY}H${run[0]?.x}Z`).join(''),
     gridLines: SYMPTOM_LEVELS.map((level) => ({ level, y: getY(level) })),
-    dateTicks:
-      lastDayIndex === 0
-        ? middleTicks
-        : [createTick(0, 'start'), ...middleTicks, createTick(lastDayIndex, 'end')],
-    dotRadius: roundCoordinate(
-      Math.min(MAX_DOT_RADIUS, Math.max(MIN_DOT_RADIUS, (0.6 * plot.width) / (lastDayIndex + 1))),
-    ),
+    dayWidth,
+    dotRadius: roundCoordinate(Math.min(MAX_DOT_RADIUS, Math.max(MIN_DOT_RADIUS, 0.6 * dayWidth))),
   };
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { createFakeDependencies } from '../fakes';
-import { findControl, pressControl, renderApp } from '../support';
+import { findControl, pressControl, queryControl, renderApp } from '../support';
 import { addPhoto, addRecord, buildZonedTime } from '../support/recordBuilders';
 
 async function addKneeRecord(dependencies, localDate, overrides = {}) {
@@ -44,15 +44,28 @@ test('the comparison starts with the earliest and the latest photo', async () =>
   expect(screen.getByText('70日の間隔')).toBeVisible();
 });
 
-test('photos are compared by control names alone', async () => {
-  await renderWithThreeKneeRecords('/records');
+test('the picker marks the photo that its slot shows', async () => {
+  await renderWithThreeKneeRecords();
 
-  await pressControl('部位ごとの経過');
-  await pressControl('左ひざ');
+  await pressControl('新しい写真を選ぶ');
+
+  expect(await findControl('1月10日')).toBeSelected();
+  expect(await findControl('1月3日')).not.toBeSelected();
+});
+
+test('the picker does not offer the photo of the other slot', async () => {
+  await renderWithThreeKneeRecords();
+
   await pressControl('古い写真を選ぶ');
-  await pressControl('1月3日');
 
-  expect(await screen.findByText('7日の間隔')).toBeVisible();
+  expect(await findControl('1月3日')).toBeVisible();
+  expect(queryControl('1月10日')).toBeNull();
+});
+
+test('the picker of a site with no photo says so', async () => {
+  await renderApp({ initialUrl: '/sites/left_knee/pick-photo?slot=older' });
+
+  expect(await screen.findByText('まだ写真がありません')).toBeVisible();
 });
 
 test('a year chip starts the picker at that year', async () => {
@@ -79,7 +92,9 @@ test('the chart has a text summary of the chosen period', async () => {
 
   await pressControl('90日間');
 
-  expect(screen.getByText('記録のある日は3日。最大5、最小2、最後は1月10日の2です。')).toBeVisible();
+  expect(
+    screen.getByRole('img', { name: '記録のある日は3日。最大5、最小2、最後は1月10日の2です。' }),
+  ).toBeVisible();
 });
 
 test('a site with no record in the last year names its last date', async () => {

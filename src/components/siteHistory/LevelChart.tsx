@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
+import Svg, { G, Line, Text } from 'react-native-svg';
 
 import { TYPOGRAPHY } from '../../constants/typography';
 import { computeChartGeometry, type DailyLevel } from '../../domain/chartGeometry';
@@ -8,27 +8,32 @@ import { formatDate } from '../../domain/dateFormat';
 import { useColors } from '../../state/theme';
 import type { SymptomLevel } from '../../types/record';
 import type { Period } from '../../types/time';
+import { LevelMarks } from './LevelMarks';
 
 const HEIGHT = 156;
-const MARGIN = { left: 24, top: 10, right: 8, bottom: 30 };
+const MARGIN = { left: 24, top: 10, right: 6, bottom: 30 };
+const BASELINE_Y = HEIGHT - MARGIN.bottom;
+const DATE_Y = HEIGHT - 8;
+
+/** Left of the plot, so that the grid encloses the first day's column. */
+const GRID_LEFT = 18;
 
 interface LevelChartProps {
   levels: readonly DailyLevel[];
   period: Period;
-  getDotColor: (level: SymptomLevel) => string;
+  getColor: (level: SymptomLevel) => string;
 }
 
-/** A 0–5 line chart by day. It is hidden from assistive technology, so pair it with a summary. */
-export function LevelChart({ levels, period, getDotColor }: LevelChartProps): ReactElement {
+/** A 0–5 chart by day. It is hidden from assistive technology, so pair it with a summary. */
+export function LevelChart({ levels, period, getColor }: LevelChartProps): ReactElement {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const plot = {
+  const chart = computeChartGeometry(levels, period, {
     left: MARGIN.left,
     top: MARGIN.top,
     width: width - MARGIN.left - MARGIN.right,
-    height: HEIGHT - MARGIN.top - MARGIN.bottom,
-  };
-  const chart = computeChartGeometry(levels, period, plot);
+    height: BASELINE_Y - MARGIN.top,
+  });
   const { fontFamily, fontSize } = TYPOGRAPHY.caption;
   const labelProps = { fontFamily, fontSize, fill: colors.textSecondary };
   return (
@@ -42,41 +47,24 @@ export function LevelChart({ levels, period, getDotColor }: LevelChartProps): Re
           {chart.gridLines.map(({ level, y }) => (
             <G key={level}>
               <Line
-                x1={plot.left}
-                x2={plot.left + plot.width}
+                x1={GRID_LEFT}
+                x2={width}
                 y1={y}
                 y2={y}
-                stroke={colors.hairline}
+                stroke={level === 0 ? colors.controlBorder : colors.hairline}
               />
               <Text x={2} y={y + 4} {...labelProps}>
                 {level}
               </Text>
             </G>
           ))}
-          <Path d={chart.areaPath} fill={colors.accent} fillOpacity={0.09} />
-          <Path
-            d={chart.linePath}
-            fill="none"
-            stroke={colors.accent}
-            strokeWidth={chart.dotRadius / 2.5}
-            strokeLinejoin="round"
-          />
-          {chart.points.map(({ localDate, level, x, y }) => (
-            <Circle
-              key={localDate}
-              cx={x}
-              cy={y}
-              r={chart.dotRadius}
-              fill={getDotColor(level)}
-              stroke={colors.painRing}
-              strokeWidth={chart.dotRadius / 4}
-            />
-          ))}
-          {chart.dateTicks.map(({ localDate, x, anchor }) => (
-            <Text key={localDate} x={x} y={HEIGHT - 6} textAnchor={anchor} {...labelProps}>
-              {formatDate(localDate, localDate)}
-            </Text>
-          ))}
+          <LevelMarks chart={chart} baselineY={BASELINE_Y} getColor={getColor} />
+          <Text x={GRID_LEFT} y={DATE_Y} {...labelProps}>
+            {formatDate(period.startDate, period.endDate)}
+          </Text>
+          <Text x={width} y={DATE_Y} textAnchor="end" {...labelProps}>
+            {formatDate(period.endDate, period.endDate)}
+          </Text>
         </Svg>
       )}
     </View>

@@ -1,23 +1,18 @@
-import type { ReactElement } from 'react';
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { PAIN_COLORS } from '../../constants/colors';
-import { SPACING } from '../../constants/layout';
 import { formatDate } from '../../domain/dateFormat';
-import { describeLevels } from '../../domain/levelSummary';
 import { getTrailingPeriod } from '../../domain/time';
 import { useColors } from '../../state/theme';
 import { useToday } from '../../state/time';
 import type { SiteDay } from '../../types/siteHistory';
 import type { LocalDate } from '../../types/time';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { LevelChart } from './LevelChart';
+import { LevelTrend } from './LevelTrend';
 
 const DAY_COUNTS = [30, 90, 365] as const;
 
@@ -27,7 +22,7 @@ interface TrendSectionProps {
   lastDate: LocalDate;
 }
 
-/** A site's pain and itch over a chosen period, each as a chart and in words. */
+/** A site's pain and itch over a chosen period. */
 export function TrendSection({ days, lastDate }: TrendSectionProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -59,33 +54,22 @@ export function TrendSection({ days, lastDate }: TrendSectionProps): ReactElemen
           value={dayCount}
           onChange={setDayCount}
         />
-        <View style={styles.chart}>
-          <AppText variant="controlStrong">{t('siteHistory.trend.pain')}</AppText>
-          <LevelChart
-            levels={painLevels}
-            period={period}
-            getDotColor={(level) => PAIN_COLORS[level].fill}
-          />
-          <AppText variant="caption" color="textSecondary">
-            {describeLevels(painLevels, today) ??
-              t('siteHistory.trend.noRecord', { date: formatDate(lastDate, today) })}
-          </AppText>
-        </View>
+        <LevelTrend
+          title={t('siteHistory.trend.pain')}
+          levels={painLevels}
+          period={period}
+          getColor={(level) => PAIN_COLORS[level].fill}
+          emptyMessage={t('siteHistory.trend.noRecord', { date: formatDate(lastDate, today) })}
+        />
         <Divider />
-        <View style={styles.chart}>
-          <AppText variant="controlStrong">{t('siteHistory.trend.itch')}</AppText>
-          {itchLevels.length > 0 && (
-            <LevelChart levels={itchLevels} period={period} getDotColor={() => colors.accent} />
-          )}
-          <AppText variant="caption" color="textSecondary">
-            {describeLevels(itchLevels, today) ?? t('siteHistory.trend.noItch')}
-          </AppText>
-        </View>
+        <LevelTrend
+          title={t('siteHistory.trend.itch')}
+          levels={itchLevels}
+          period={period}
+          getColor={() => colors.accent}
+          emptyMessage={t('siteHistory.trend.noItch')}
+        />
       </Card>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  chart: { gap: SPACING.xs },
-});

@@ -13,6 +13,18 @@ export const states: ScreenState[] = [
     path: '/sites/left_knee',
     steps: (app) => app.pressControl('1年間'),
   },
+  {
+    name: 'site-history-every-third-day',
+    scenario: 'sample',
+    path: '/sites/left_knee',
+    sql: 'DELETE FROM records WHERE unixepoch(local_date) / 86400 % 3 <> 0',
+  },
+  {
+    name: 'site-history-ninety-days',
+    scenario: 'sample',
+    path: '/sites/left_knee',
+    steps: (app) => app.pressControl('90日間'),
+  },
   { name: 'site-history-records', ...ELBOW, steps: (app) => app.pressControl('記録の一覧') },
   { name: 'site-history-portrait-and-landscape', ...ELBOW },
   { name: 'site-history-one-record-and-photo', ...ELBOW, sql: KEEP_LATEST_RECORD },
@@ -28,5 +40,15 @@ export const states: ScreenState[] = [
   { name: 'site-history-loading', ...ELBOW, conditions: ['slowRead'] },
   { name: 'site-history-error', ...ELBOW, conditions: ['readFailure'] },
   { name: 'site-history-ten-years', scenario: 'large', path: '/sites/left_knee' },
-  { name: 'site-photo-picker', scenario: 'sample', path: '/sites/left_knee/pick-photo?slot=newer' },
+  {
+    name: 'site-photo-picker',
+    scenario: 'sample',
+    path: '/sites/left_knee',
+    steps: (app) => app.pressControl('新しい写真を選ぶ'),
+  },
+  {
+    name: 'site-photo-picker-empty',
+    scenario: 'onboarded',
+    path: '/sites/back/pick-photo?slot=older',
+  },
 ];
