@@ -9,9 +9,9 @@ import { SendActions } from '../../src/components/share/SendActions';
 import { ShareFields } from '../../src/components/share/ShareFields';
 import { Button } from '../../src/components/ui/Button';
 import { StackScreen } from '../../src/components/ui/StackScreen';
-import { useShareFlow } from '../../src/state/useShareFlow';
-import { useShareForm } from '../../src/state/useShareForm';
-import { useUnsentPartsGuard } from '../../src/state/useUnsentPartsGuard';
+import { useShareFlow } from '../../src/state/share/useShareFlow';
+import { useShareForm } from '../../src/state/share/useShareForm';
+import { useUnsentPartsGuard } from '../../src/state/share/useUnsentPartsGuard';
 import type { ShareChannel } from '../../src/types/share';
 
 /**

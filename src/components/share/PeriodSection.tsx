@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatFullDate } from '../../domain/dateFormat';
-import type { ShareForm } from '../../state/useShareForm';
+import type { ShareForm } from '../../state/share/useShareForm';
 import type { Period } from '../../types/time';
 import { BodySiteDialog } from '../bodyMap/BodySiteDialog';
 import { Card } from '../ui/Card';

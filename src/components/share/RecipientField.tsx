@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ShareForm } from '../../state/useShareForm';
+import type { ShareForm } from '../../state/share/useShareForm';
 import { TextField } from '../ui/TextField';
 
 /** The doctor's address for this mail. Editing it does not change the one in Settings. */

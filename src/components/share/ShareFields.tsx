@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { COMPRESSIONS } from '../../constants/share';
 import { formatInteger } from '../../domain/labels';
-import { useShareEstimate } from '../../state/useShareEstimate';
-import type { ShareForm } from '../../state/useShareForm';
+import { useShareEstimate } from '../../state/share/useShareEstimate';
+import type { ShareForm } from '../../state/share/useShareForm';
 import { Card } from '../ui/Card';
 import { QueryContent } from '../ui/QueryContent';
 import { ScrollContent } from '../ui/ScrollContent';

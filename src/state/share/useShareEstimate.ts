@@ -1,10 +1,10 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { readShareTotals } from '../database/shareTotals';
-import { estimateShare } from '../domain/reportSize';
-import { findPeriodError } from '../domain/sharePeriod';
-import type { ShareEstimate, ShareOptions } from '../types/share';
-import { useDependencies } from './dependencies';
+import { readShareTotals } from '../../database/shareTotals';
+import { estimateShare } from '../../domain/reportSize';
+import { findPeriodError } from '../../domain/sharePeriod';
+import type { ShareEstimate, ShareOptions } from '../../types/share';
+import { useDependencies } from '../dependencies';
 
 /** The photo options need no new query. For an invalid period, the last estimate remains. */
 export function useShareEstimate(options: ShareOptions): UseQueryResult<ShareEstimate> {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { getTrailingPeriod } from '../domain/time';
-import { findLastClinicVisit } from '../services/reminderOccurrences';
-import type { ShareOptions } from '../types/share';
-import type { Period } from '../types/time';
-import { useServiceQuery } from './queries';
-import { useToday } from './time';
+import { getTrailingPeriod } from '../../domain/time';
+import { findLastClinicVisit } from '../../services/reminderOccurrences';
+import type { ShareOptions } from '../../types/share';
+import type { Period } from '../../types/time';
+import { useServiceQuery } from '../queries';
+import { useToday } from '../time';
 
 export type PeriodPreset = 'week' | 'month' | 'sinceLastVisit';
 

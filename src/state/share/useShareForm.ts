@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import * as v from 'valibot';
 
-import { findPeriodError } from '../domain/sharePeriod';
-import { OptionalEmailSchema } from '../domain/validation';
-import type { ShareChannel, ShareRequest } from '../types/share';
-import { useSettings } from './settings';
-import { useFieldErrors, type FieldErrorState } from './useFieldErrors';
+import { findPeriodError } from '../../domain/sharePeriod';
+import { OptionalEmailSchema } from '../../domain/validation';
+import type { ShareChannel, ShareRequest } from '../../types/share';
+import { useSettings } from '../settings';
+import { useFieldErrors, type FieldErrorState } from '../useFieldErrors';
 import { useShareOptions, type ShareOptionsState } from './useShareOptions';
 
 export interface ShareForm extends ShareOptionsState {

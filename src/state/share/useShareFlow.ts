@@ -1,16 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { isDiskFullError } from '../domain/errors';
-import { DeliveryError, RenderTimeoutError, ShareCancelledError } from '../domain/shareErrors';
-import { t } from '../i18n';
-import type { BuildControl } from '../services/buildReportPdf';
-import { sharePart, shareReport, type PartRequest } from '../services/shareReport';
-import type { ShareProgress, ShareRequest } from '../types/share';
-import type { ShareStep } from '../types/shareStep';
-import { useDependencies } from './dependencies';
-import { showError, showMessage } from './dialog';
-import { showToast } from './toast';
-import { useAction } from './useAction';
+import { isDiskFullError } from '../../domain/errors';
+import { DeliveryError, RenderTimeoutError, ShareCancelledError } from '../../domain/shareErrors';
+import { t } from '../../i18n';
+import type { BuildControl } from '../../services/buildReportPdf';
+import { sharePart, shareReport, type PartRequest } from '../../services/shareReport';
+import type { ShareProgress, ShareRequest } from '../../types/share';
+import type { ShareStep } from '../../types/shareStep';
+import { useDependencies } from '../dependencies';
+import { showError, showMessage } from '../dialog';
+import { showToast } from '../toast';
+import { useAction } from '../useAction';
 
 export interface ShareFlow {
   /** Null while the options are shown. A failure or a cancel leaves it unchanged. */

@@ -1,7 +1,7 @@
-import { t } from '../i18n';
-import type { ShareStep } from '../types/shareStep';
-import { showDialog } from './dialog';
-import { useLeaveGuard } from './navigation';
+import { t } from '../../i18n';
+import type { ShareStep } from '../../types/shareStep';
+import { showDialog } from '../dialog';
+import { useLeaveGuard } from '../navigation';
 
 function hasUnsentParts(step: ShareStep | null): boolean {
   if (step === null || step.part.partCount === 1) return false;
