@@ -102,29 +102,48 @@ describe('the content', () => {
 
     expect(queryControl(SENSITIVE_SWITCH)).toBeNull();
   });
+});
 
-  test('has the sensitive switch off at first, with the count', async () => {
+describe('a sensitive photo', () => {
+  beforeEach(async () => {
     await addRecord(dependencies, {
       photos: [await addPhoto(dependencies, { isSensitive: true })],
     });
     await openShare();
+  });
 
+  test('has its switch off at first, with the count', async () => {
     const control = await findControl(SENSITIVE_SWITCH);
 
     expect(control).not.toBeChecked();
     expect(control).toHaveTextContent(/1枚あります/);
   });
 
-  test('includes a sensitive photo once its switch is on', async () => {
-    await addRecord(dependencies, {
-      photos: [await addPhoto(dependencies, { isSensitive: true })],
-    });
-    await openShare();
-
+  test('is included once its switch is on', async () => {
     await pressControl(SENSITIVE_SWITCH);
     await pressControl('メールで送る');
 
     expect(dependencies.pdfRenderer.renderedHtml[0]).toContain('data:image/jpeg');
+  });
+
+  test('is excluded again after the period changes', async () => {
+    await pressControl(SENSITIVE_SWITCH);
+
+    await pressControl('7日間');
+    await pressControl('メールで送る');
+
+    expect(dependencies.pdfRenderer.renderedHtml[0]).not.toContain('data:image/jpeg');
+  });
+
+  test('is excluded again after the site changes', async () => {
+    await pressControl(SENSITIVE_SWITCH);
+
+    await pressControl('部位で絞る');
+    await pressControl('腕と手');
+    await pressControl('左手');
+    await pressControl('メールで送る');
+
+    expect(dependencies.pdfRenderer.renderedHtml[0]).not.toContain('data:image/jpeg');
   });
 });
 

@@ -51,7 +51,7 @@ export function PeriodSection({ form }: { form: ShareForm }): ReactElement {
           title={t('share.siteFilter')}
           value={bodySite}
           onSelect={(site) => {
-            form.changeContent({ bodySite: site });
+            form.selectSite(site);
             closeDialog();
           }}
           onCancel={closeDialog}

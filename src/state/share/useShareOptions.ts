@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { getTrailingPeriod } from '../../domain/time';
 import { findLastClinicVisit } from '../../services/reminderOccurrences';
+import type { BodySite } from '../../types/bodySite';
 import type { ShareOptions } from '../../types/share';
 import type { Period } from '../../types/time';
 import { useServiceQuery } from '../queries';
@@ -9,7 +10,7 @@ import { useToday } from '../time';
 
 export type PeriodPreset = 'week' | 'month' | 'sinceLastVisit';
 
-export type ContentOptions = Omit<ShareOptions, 'period'>;
+export type ContentOptions = Omit<ShareOptions, 'period' | 'bodySite'>;
 
 export interface ShareOptionsState {
   options: ShareOptions;
@@ -17,22 +18,30 @@ export interface ShareOptionsState {
   /** Null after a date was set by hand. */
   selectedPreset: PeriodPreset | null;
   selectPeriod: (period: PeriodPreset | Period) => void;
+  selectSite: (bodySite: BodySite | null) => void;
   changeContent: (changes: Partial<ContentOptions>) => void;
 }
 
 const DEFAULT_CONTENT: ContentOptions = {
-  bodySite: null,
   includesPhotos: true,
   includesSensitivePhotos: false,
   compression: 'standard',
 };
 
-/** Holds the choices of Share Records. A preset's dates follow today's date. */
+/**
+ * Holds the choices of Share Records. A preset's dates follow today's date. A change of period or
+ * site resets `includesSensitivePhotos`, because the user agreed to the earlier selection only.
+ */
 export function useShareOptions(): ShareOptionsState {
   const today = useToday();
   const { data: lastVisit } = useServiceQuery(['lastClinicVisit', today], findLastClinicVisit);
-  const [periodChoice, selectPeriod] = useState<PeriodPreset | Period>('month');
+  const [periodChoice, setPeriodChoice] = useState<PeriodPreset | Period>('month');
+  const [bodySite, setBodySite] = useState<BodySite | null>(null);
   const [content, setContent] = useState(DEFAULT_CONTENT);
+
+  function changeContent(changes: Partial<ContentOptions>): void {
+    setContent((current) => ({ ...current, ...changes }));
+  }
 
   const presetPeriods: Record<PeriodPreset, Period> = {
     week: getTrailingPeriod(today, 7),
@@ -41,10 +50,21 @@ export function useShareOptions(): ShareOptionsState {
   };
   const isPreset = typeof periodChoice === 'string';
   return {
-    options: { ...content, period: isPreset ? presetPeriods[periodChoice] : periodChoice },
+    options: {
+      ...content,
+      bodySite,
+      period: isPreset ? presetPeriods[periodChoice] : periodChoice,
+    },
     availablePresets: lastVisit ? ['week', 'month', 'sinceLastVisit'] : ['week', 'month'],
     selectedPreset: isPreset ? periodChoice : null,
-    selectPeriod,
-    changeContent: (changes) => setContent((current) => ({ ...current, ...changes })),
+    selectPeriod: (period) => {
+      setPeriodChoice(period);
+      changeContent({ includesSensitivePhotos: false });
+    },
+    selectSite: (site) => {
+      setBodySite(site);
+      changeContent({ includesSensitivePhotos: false });
+    },
+    changeContent,
   };
 }
