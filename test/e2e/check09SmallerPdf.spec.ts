@@ -2,7 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { launchApp, type PreviewApp } from '../browser/app';
 import { extractPdfText, listPdfImageSizes } from '../browser/pdf';
-import { createTexturedPhoto } from '../browser/texturedPhoto';
+import { saveTexturedRecords } from '../browser/texturedPhoto';
 
 const NOTES = Array.from({ length: 10 }, (_, index) => `手当ての記録その${index + 1}です`);
 const PHOTOS_PER_RECORD = 6;
@@ -13,23 +13,6 @@ interface MeasuredPdf {
   estimatedBytes: number;
   text: string;
   imageSizes: string[];
-}
-
-async function saveRecords(app: PreviewApp): Promise<void> {
-  for (const [recordIndex, note] of NOTES.entries()) {
-    const photos: Buffer[] = [];
-    for (let position = 0; position < PHOTOS_PER_RECORD; position += 1) {
-      photos.push(await createTexturedPhoto(app.page, recordIndex * PHOTOS_PER_RECORD + position));
-    }
-    await app.pressControl('新しい記録');
-    // Later records start with this site selected.
-    if (recordIndex === 0) await app.pressControl('左手');
-    await app.pressControl('痛み3');
-    await app.typeText('メモ', note);
-    await app.chooseFiles('写真を選ぶ', photos);
-    await app.getControl(`写真${PHOTOS_PER_RECORD}`).waitFor({ timeout: 0 });
-    await app.pressControl('保存');
-  }
 }
 
 async function readEstimatedBytes(page: Page): Promise<number> {
@@ -63,7 +46,11 @@ test.describe('check 9: 10 records with 6 photos each', () => {
     test.setTimeout(SETUP_TIMEOUT_MS);
     const page = await browser.newPage();
     const app = await launchApp(page, { scenario: 'onboarded' });
-    await saveRecords(app);
+    await saveTexturedRecords(app, {
+      notes: NOTES,
+      photosPerRecord: PHOTOS_PER_RECORD,
+      grainPixels: 10,
+    });
     pdfs = {
       off: await measurePdf(app, '圧縮なし'),
       standard: await measurePdf(app, '標準'),
