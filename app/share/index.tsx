@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BuildProgress } from '../../src/components/share/BuildProgress';
 import { DeliveryActions } from '../../src/components/share/DeliveryActions';
 import { DeliveryResult } from '../../src/components/share/DeliveryResult';
+import { MissingPhotosNotice } from '../../src/components/share/MissingPhotosNotice';
 import { OversizeChoiceList } from '../../src/components/share/OversizeChoiceList';
 import { SendActions } from '../../src/components/share/SendActions';
 import { ShareFields } from '../../src/components/share/ShareFields';
@@ -31,14 +32,22 @@ export default function ShareScreen(): ReactElement {
   }
 
   // キャンセル never takes the position of the control that started the build, where the second tap
-  // of a double tap would press it. A choice in the body starts it in the oversize step only.
+  // of a double tap would press it. In these steps, that control is in the body.
+  const hasCancelInFooter = step?.kind === 'missingPhotos' || step?.kind === 'oversize';
+
   function renderBody(): ReactNode {
     if (progress) {
-      const onCancel = step?.kind === 'oversize' ? undefined : flow.cancelBuild;
-      return <BuildProgress progress={progress} onCancel={onCancel} />;
+      return (
+        <BuildProgress
+          progress={progress}
+          onCancel={hasCancelInFooter ? undefined : flow.cancelBuild}
+        />
+      );
     }
     if (!step) return <ShareFields form={form} />;
     if (step.kind === 'delivered') return <DeliveryResult step={step} />;
+    if (step.kind === 'missingPhotos')
+      return <MissingPhotosNotice step={step} onSend={flow.startSharing} />;
     return <OversizeChoiceList step={step} flow={flow} onChangeContent={form.changeContent} />;
   }
 
@@ -50,7 +59,7 @@ export default function ShareScreen(): ReactElement {
     }
     return (
       <Button
-        label={t(isBusy ? 'common.cancel' : 'share.oversize.changeOptions')}
+        label={t(isBusy ? 'common.cancel' : 'share.changeOptions')}
         variant="secondary"
         size="large"
         isDisabled={progress?.stage === 'opening'}

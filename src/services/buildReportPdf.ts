@@ -1,8 +1,7 @@
 import { Mutex } from 'async-mutex';
 
-import { COMPRESSION_VARIANTS, MEGABYTE } from '../constants/share';
+import { MEGABYTE } from '../constants/share';
 import { DiskFullError } from '../domain/errors';
-import { getPhotoFile } from '../domain/photoFiles';
 import { estimateRecordsBytes } from '../domain/reportSize';
 import { t } from '../i18n';
 import { renderReportHtml } from '../report/reportDocument';
@@ -12,6 +11,7 @@ import type { Report, ReportPart } from '../types/report';
 import type { ShareProgress } from '../types/share';
 import type { AppDependencies } from './dependencies';
 import { discardFile } from './exportFiles';
+import { findPhotoFile } from './reportPhotos';
 import { runAbortable, throwIfAborted } from './runAbortable';
 
 export const BUILD_TIMEOUT_MS = 120_000;
@@ -50,18 +50,19 @@ async function assertFreeSpace(
 }
 
 async function buildHtml(
-  { fileStore, pdfRenderer: { usesCssPageMargins } }: AppDependencies,
+  dependencies: AppDependencies,
   { report, part }: PdfContent,
   { signal, onProgress }: BuildControl,
 ): Promise<{ html: string; missingPhotoCount: number }> {
+  const { fileStore, pdfRenderer } = dependencies;
+  const { usesCssPageMargins } = pdfRenderer;
   const photos = part.records.flatMap((record) => record.photos);
   const images = new Map<number, string>();
   for (const [readCount, photo] of photos.entries()) {
     throwIfAborted(signal);
     onProgress({ stage: 'photos', readCount, photoCount: photos.length });
-    const file = getPhotoFile(photo.fileName, COMPRESSION_VARIANTS[report.options.compression]);
-    const info = await fileStore.getFileInfo(file);
-    if (info && info.bytes > 0) images.set(photo.id, await fileStore.readBase64(file));
+    const file = await findPhotoFile(dependencies, photo, report.options.compression);
+    if (file) images.set(photo.id, await fileStore.readBase64(file));
   }
   throwIfAborted(signal);
   onProgress({ stage: 'rendering' });

@@ -1,6 +1,6 @@
 import { MAX_MAIL_BYTES } from '../constants/share';
 import { estimateRecordsBytes } from '../domain/reportSize';
-import { countPeriodDays, findPeriodError } from '../domain/sharePeriod';
+import { countPeriodDays, findPeriodError, getRecordsPeriod } from '../domain/sharePeriod';
 import type { ReportPart } from '../types/report';
 import type { ShareRequest } from '../types/share';
 import type { ShareJob, ShareStep } from '../types/shareStep';
@@ -9,6 +9,7 @@ import { deliverReport } from './deliverReport';
 import type { AppDependencies } from './dependencies';
 import { discardFile } from './exportFiles';
 import { loadReport } from './loadReport';
+import { listMissingPhotos } from './reportPhotos';
 import { throwIfAborted } from './runAbortable';
 
 export interface PartRequest {
@@ -36,7 +37,10 @@ export async function sharePart(
   return { kind: 'delivered', job, part, bytes, status, missingPhotoCount };
 }
 
-/** Shares a period as one PDF, unless it is over 10 MB. Returns null if it has no record. */
+/**
+ * Shares a period as one PDF, unless a photo file is missing or the size is over 10 MB. Returns
+ * null if the period has no record.
+ */
 export async function shareReport(
   dependencies: AppDependencies,
   request: ShareRequest,
@@ -47,8 +51,20 @@ export async function shareReport(
     throw new RangeError(`A period of ${countPeriodDays(period)} days cannot be shared`);
   }
   const report = await loadReport(dependencies, request.options);
-  throwIfAborted(control.signal);
   if (!report) return null;
+
+  const missingPhotos = request.allowsMissingPhotos
+    ? []
+    : await listMissingPhotos(dependencies, report);
+  throwIfAborted(control.signal);
+  if (missingPhotos.length > 0) {
+    return {
+      kind: 'missingPhotos',
+      request,
+      photoCount: missingPhotos.length,
+      period: getRecordsPeriod(missingPhotos.map(({ record }) => record)),
+    };
+  }
 
   const part = { partNumber: 1, partCount: 1, records: report.records };
   const job = { request, report, parts: [part] };

@@ -20,6 +20,8 @@ export interface ShareRequest {
   options: ShareOptions;
   channel: ShareChannel;
   recipient: string | null;
+  /** True once the user has agreed to send a report that lacks some photo files. */
+  allowsMissingPhotos?: boolean;
 }
 
 export interface ShareEstimate {

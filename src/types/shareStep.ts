@@ -1,11 +1,21 @@
 import type { Report, ReportPart } from './report';
 import type { DeliveryStatus, ShareRequest } from './share';
+import type { Period } from './time';
 
 /** A report with the files that it is sent as. It is never stored. */
 export interface ShareJob {
   request: ShareRequest;
   report: Report;
   parts: ReportPart[];
+}
+
+/** Some photos of the report have no file. Nothing has been rendered. */
+export interface MissingPhotosStep {
+  kind: 'missingPhotos';
+  request: ShareRequest;
+  photoCount: number;
+  /** From the first to the last record that lacks a photo. */
+  period: Period;
 }
 
 /** `part` is over 10 MB, and nothing has opened. No file is kept while the user decides. */
@@ -29,4 +39,4 @@ export interface DeliveredStep {
 }
 
 /** A point at which sharing waits for the user. */
-export type ShareStep = OversizeStep | DeliveredStep;
+export type ShareStep = MissingPhotosStep | OversizeStep | DeliveredStep;

@@ -45,7 +45,14 @@ test('a dressing name of 40 characters prints whole in the summary', async ({ pa
 });
 
 test('a missing photo file prints a placeholder', async ({ page }) => {
-  const text = await printSampleWeek(page, { conditions: ['missingPhotoFiles'] });
+  const app = await launchApp(page, {
+    scenario: 'sample',
+    path: '/share',
+    conditions: ['missingPhotoFiles'],
+  });
+  await app.pressControl('メールで送る');
 
-  expect(text).toContain('写真のファイルが見つかりません');
+  const { path } = await app.downloadFile('その写真なしで送る');
+
+  expect(extractPdfText(path)).toContain('写真のファイルが見つかりません');
 });

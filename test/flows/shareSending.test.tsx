@@ -66,12 +66,28 @@ describe('a small report', () => {
     expect(dependencies.shareSheet.sharedFiles).toHaveLength(1);
   });
 
-  test('tells the user about a missing photo file', async () => {
-    await dependencies.fileStore.clearDirectory('photos');
+  describe('with a missing photo file', () => {
+    beforeEach(async () => {
+      await dependencies.fileStore.clearDirectory('photos');
+      await sendMail();
+    });
 
-    await sendMail();
+    test('tells the user before any mail opens', () => {
+      expect(screen.getByText('写真1枚が見つかりません')).toBeOnTheScreen();
+      expect(listAttachmentNames()).toEqual([]);
+    });
 
-    expect(screen.getByText('写真1枚が見つかりませんでした')).toBeOnTheScreen();
+    test('is sent once the user agrees', async () => {
+      await pressControl('その写真なしで送る');
+
+      expect(listAttachmentNames()).toHaveLength(1);
+    });
+
+    test('gives the number of missing photos after the hand-off', async () => {
+      await pressControl('その写真なしで送る');
+
+      expect(screen.getByText('写真1枚が見つかりませんでした')).toBeOnTheScreen();
+    });
   });
 
   test('names a render failure', async () => {
@@ -155,6 +171,16 @@ describe('a report over 10 MB', () => {
       expect(listAttachmentNames()).toEqual(['skin-care_2026-12-12_2027-01-10.pdf']);
     },
   );
+
+  test('asks about missing photos only once', async () => {
+    await dependencies.fileStore.clearDirectory('photos');
+    await sendMail();
+
+    await pressControl('その写真なしで送る');
+    await pressControl('強めに圧縮して送る');
+
+    expect(listAttachmentNames()).toHaveLength(1);
+  });
 
   test('renders only the first part until the user continues', async () => {
     await sendMail();

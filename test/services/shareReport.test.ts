@@ -1,8 +1,9 @@
+import { getPhotoFile } from '../../src/domain/photoFiles';
 import { planParts } from '../../src/domain/reportSize';
 import { DeliveryError } from '../../src/domain/shareErrors';
 import { sharePart } from '../../src/services/shareReport';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
-import { addRecord } from '../support/recordBuilders';
+import { addPhoto, addRecord, buildZonedTime } from '../support/recordBuilders';
 import {
   addLargeRecords,
   buildShareOptions,
@@ -115,6 +116,35 @@ describe('sharing a small report', () => {
     await expect(runShare(dependencies, { channel: 'shareSheet' })).rejects.toThrow(DeliveryError);
 
     expect(listCachedFiles(dependencies)).toEqual([`exports/${BASE_NAME}.pdf`]);
+  });
+});
+
+describe('sharing a report with a missing photo file', () => {
+  async function addRecordWithMissingPhoto(date: string, isSensitive = false): Promise<void> {
+    const photo = await addPhoto(dependencies, { isSensitive });
+    await addRecord(dependencies, {
+      recordedAt: buildZonedTime(dependencies, date),
+      photos: [photo],
+    });
+    await dependencies.fileStore.deleteFile(getPhotoFile(photo.fileName, 'standard'));
+  }
+
+  test('stops with the count and the dates of the affected records', async () => {
+    await addRecordWithMissingPhoto('2027-01-03');
+    await addRecordWithMissingPhoto('2027-01-05');
+    await addRecord(dependencies, { photos: [await addPhoto(dependencies)] });
+
+    expect(await runShare(dependencies)).toMatchObject({
+      kind: 'missingPhotos',
+      photoCount: 2,
+      period: { startDate: '2027-01-03', endDate: '2027-01-05' },
+    });
+  });
+
+  test('does not stop for a photo that the report excludes', async () => {
+    await addRecordWithMissingPhoto('2027-01-03', true);
+
+    expect(await runShare(dependencies)).toMatchObject({ kind: 'delivered' });
   });
 });
 

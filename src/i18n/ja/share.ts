@@ -49,6 +49,14 @@ export const share = {
     opening: '送る画面を開いています',
     cancelled: 'PDFの作成を中止しました',
   },
+  changeOptions: '内容を選び直す',
+  missingPhotos: {
+    title: '写真{{photos}}枚が見つかりません',
+    message: 'まだ何も送っていません。',
+    period: '写真が見つからない記録',
+    send: 'その写真なしで送る',
+    sendDescription: 'PDFには「見つかりません」と載せます',
+  },
   oversize: {
     estimatedTitle: 'PDFが約{{size}}MBになります',
     renderedTitle: 'PDFが{{size}}MBになりました',
@@ -66,7 +74,6 @@ export const share = {
     tooManyPartsTitle: '分けて送れるのは{{limit}}通までです',
     tooManyParts:
       'この内容では{{partCount}}通になります。期間を短くするか、部位で絞るか、写真を小さくしてください。',
-    changeOptions: '内容を選び直す',
   },
   delivery: {
     sent: { title: 'メールを送りました', message: '控えは、メールアプリの送信済みに残ります。' },

@@ -4,7 +4,7 @@ import { showDialog } from '../dialog';
 import { useLeaveGuard } from '../navigation';
 
 function hasUnsentParts(step: ShareStep | null): boolean {
-  if (step === null || step.part.partCount === 1) return false;
+  if (step === null || step.kind === 'missingPhotos' || step.part.partCount === 1) return false;
   const isDelivered = step.kind === 'delivered' && step.status !== 'cancelled';
   return !isDelivered || step.part.partNumber < step.part.partCount;
 }

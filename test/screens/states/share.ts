@@ -76,12 +76,22 @@ export const states: ScreenState[] = [
     conditions: ['printFailure'],
     steps: (app) => sendMail(app, 'PDFを作れませんでした'),
   },
+  {
+    name: 'share-missing-photos',
+    ...SAMPLE,
+    conditions: ['missingPhotoFiles'],
+    steps: (app) => sendMail(app, 'その写真なしで送る'),
+  },
   { name: 'share-delivered', ...SAMPLE, steps: sendWeek },
   {
     name: 'share-no-mail-account-missing-photos',
     ...SAMPLE,
     conditions: ['noMailAccount', 'missingPhotoFiles'],
-    steps: sendWeek,
+    steps: async (app) => {
+      await app.pressControl('メールで送る');
+      await app.downloadFile('その写真なしで送る');
+      await app.waitForText('もう一度送る');
+    },
   },
   { name: 'share-parts', ...SAMPLE, sql: setPhotoBytes(480_000), steps: sendFirstPart },
   {
