@@ -96,6 +96,16 @@ describe('the content', () => {
     expect(screen.getByText('記録 1件')).toBeOnTheScreen();
   });
 
+  test('says under a site filter that unassigned photos are included', async () => {
+    await openShare();
+
+    await pressControl('部位で絞る');
+    await pressControl('胴体');
+    await pressControl('背中');
+
+    expect(await findControl('部位で絞る')).toHaveTextContent(/部位を選んでいない写真も入ります/);
+  });
+
   test('has no sensitive switch if the period has no such photo', async () => {
     await openShare();
     await findControl('写真を含める');

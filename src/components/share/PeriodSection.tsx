@@ -43,6 +43,7 @@ export function PeriodSection({ form }: { form: ShareForm }): ReactElement {
         <ListRow
           label={t('share.siteFilter')}
           value={bodySite ? t(`body.sites.${bodySite}`) : t('records.allSites')}
+          description={bodySite ? t('share.siteFilterDescription') : undefined}
           onPress={() => setOpenField('bodySite')}
         />
       </Card>

@@ -15,6 +15,7 @@ export const share = {
     tooLong: '期間は{{limit}}日までです。いま{{days}}日あります。開始日か終了日を変えてください。',
   },
   siteFilter: '部位で絞る',
+  siteFilterDescription: 'ほかの部位と一緒の記録では、メモと、部位を選んでいない写真も入ります',
   photos: {
     include: '写真を含める',
     includeSensitive: 'デリケートな写真も含める',

@@ -41,6 +41,15 @@ export const states: ScreenState[] = [
   { name: 'share-date-dialog', ...SAMPLE, steps: (app) => app.pressControl('開始日') },
   { name: 'share-site-dialog', ...SAMPLE, steps: (app) => app.pressControl('部位で絞る') },
   {
+    name: 'share-site-filter',
+    ...SAMPLE,
+    steps: async (app) => {
+      await app.pressControl('部位で絞る');
+      await app.pressControl('胴体');
+      await app.pressControl('背中');
+    },
+  },
+  {
     name: 'share-invalid',
     ...SAMPLE,
     steps: async (app) => {
