@@ -27,8 +27,8 @@ export const report = {
     title: '部位ごとの記録',
     legend: '図の太枠は記録のある部位、色は最大の痛み',
     site: '部位',
-    latestPain: '最後の痛み',
-    latestDate: '最後の記録',
+    latestPain: '直近の痛み',
+    latestDate: '直近の記録',
     views: { front: '前面', back: '背面' },
   },
   dressings: {
