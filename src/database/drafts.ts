@@ -14,7 +14,14 @@ export async function readDrafts(sql: SqlExecutor): Promise<DraftEntry[]> {
   }));
 }
 
-/** `recordId` is null for the draft of a new record. */
+/** Here and below, `recordId` is null for the draft of a new record. */
+export async function readDraft(
+  sql: SqlExecutor,
+  recordId: number | null,
+): Promise<DraftEntry | null> {
+  return (await readDrafts(sql)).find((entry) => entry.recordId === recordId) ?? null;
+}
+
 export async function upsertDraft(
   sql: SqlExecutor,
   recordId: number | null,
@@ -26,4 +33,8 @@ export async function upsertDraft(
     JSON.stringify(draft),
     nowMs,
   ]);
+}
+
+export async function deleteDraft(sql: SqlExecutor, recordId: number | null): Promise<void> {
+  await sql.run('DELETE FROM drafts WHERE record_id = ?', [recordId ?? NEW_RECORD_DRAFT_ID]);
 }

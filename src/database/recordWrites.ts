@@ -85,7 +85,3 @@ export async function updateRecord(
 export async function deleteRecordRow(sql: SqlExecutor, recordId: number): Promise<void> {
   await sql.run('DELETE FROM records WHERE id = ?', [recordId]);
 }
-
-export async function deleteRecordDraft(sql: SqlExecutor, recordId: number): Promise<void> {
-  await sql.run('DELETE FROM drafts WHERE record_id = ?', [recordId]);
-}

@@ -1,17 +1,24 @@
+import { deleteDraft, readDraft } from '../database/drafts';
 import { readPhotoIds } from '../database/photos';
-import { deleteRecordDraft, deleteRecordRow } from '../database/recordWrites';
+import { deleteRecordRow } from '../database/recordWrites';
+import { EMPTY_DRAFT } from '../domain/recordDraft';
 import { applyDressingUses } from './applyDressingUses';
 import { deletePhotoFiles } from './deletePhotoFiles';
 import type { AppDependencies } from './dependencies';
+import { discardPendingPhotos } from './importPhoto';
 
-/** Deletes a record with its edit draft and photo files, and returns its dressings to stock. */
+/** Deletes a record, its edit draft and the photos of both, and returns its dressings to stock. */
 export async function deleteRecord(dependencies: AppDependencies, recordId: number): Promise<void> {
-  const fileNames = await dependencies.database.write(async (sql) => {
+  const { photoIds, draft } = await dependencies.database.write(async (sql) => {
     const photoIds = await readPhotoIds(sql, recordId);
+    const entry = await readDraft(sql, recordId);
     await applyDressingUses(sql, recordId, []);
-    await deleteRecordDraft(sql, recordId);
+    await deleteDraft(sql, recordId);
     await deleteRecordRow(sql, recordId);
-    return [...photoIds.keys()];
+    return { photoIds, draft: entry?.draft ?? EMPTY_DRAFT };
   });
-  await deletePhotoFiles(dependencies, fileNames);
+
+  const fileNames = new Set([...photoIds.keys(), ...draft.photos.map(({ fileName }) => fileName)]);
+  await deletePhotoFiles(dependencies, [...fileNames]);
+  await discardPendingPhotos(dependencies, draft.pendingPhotos);
 }

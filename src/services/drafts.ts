@@ -1,7 +1,5 @@
-import { NEW_RECORD_DRAFT_ID } from '../constants/drafts';
-import { upsertDraft } from '../database/drafts';
+import { deleteDraft, upsertDraft } from '../database/drafts';
 import { readUnreferencedPhotoNames } from '../database/photoReferences';
-import { deleteRecordDraft } from '../database/recordWrites';
 import { toZonedTime } from '../domain/time';
 import type { RecordDraft } from '../types/recordDraft';
 import { deletePhotoFiles } from './deletePhotoFiles';
@@ -34,9 +32,7 @@ export async function discardDraft(
   dependencies: AppDependencies,
   { recordId, draft }: { recordId: number | null; draft: RecordDraft | null },
 ): Promise<void> {
-  await dependencies.database.write((sql) =>
-    deleteRecordDraft(sql, recordId ?? NEW_RECORD_DRAFT_ID),
-  );
+  await dependencies.database.write((sql) => deleteDraft(sql, recordId));
   if (!draft) return;
   await discardPendingPhotos(dependencies, draft.pendingPhotos);
   await releasePhotos(

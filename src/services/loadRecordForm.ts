@@ -1,4 +1,4 @@
-import { readDrafts } from '../database/drafts';
+import { readDraft } from '../database/drafts';
 import { readDressingTypes } from '../database/dressingTypes';
 import { readLatestRecord, readRecord } from '../database/records';
 import { readFrequentSites } from '../database/recordSuggestions';
@@ -73,7 +73,7 @@ export async function loadRecordForm(
       ? createEditDraft(record)
       : await readNewDraft(sql, dependencies, request);
 
-    const entry = (await readDrafts(sql)).find((other) => other.recordId === recordId) ?? null;
+    const entry = await readDraft(sql, recordId);
     const storedEntry = entry?.draft
       ? { recordId, draft: await readCurrentDraft(sql, entry.draft, initialDraft) }
       : entry;

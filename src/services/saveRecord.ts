@@ -1,6 +1,6 @@
-import { NEW_RECORD_DRAFT_ID } from '../constants/drafts';
+import { deleteDraft } from '../database/drafts';
 import { readPhotoIds } from '../database/photos';
-import { deleteRecordDraft, insertRecord, updateRecord } from '../database/recordWrites';
+import { insertRecord, updateRecord } from '../database/recordWrites';
 import type { StockShortage } from '../types/dressing';
 import type { RecordInput } from '../types/record';
 import { applyDressingUses } from './applyDressingUses';
@@ -20,7 +20,7 @@ function createRecord(
     const { uses, shortages } = await applyDressingUses(sql, null, input.dressingUses);
     const storedInput = { ...input, dressingUses: uses };
     const recordId = await insertRecord(sql, storedInput, clock.getCurrentTime());
-    await deleteRecordDraft(sql, NEW_RECORD_DRAFT_ID);
+    await deleteDraft(sql, null);
     return { recordId, shortages };
   });
 }
@@ -35,7 +35,7 @@ async function editRecord(
     const photoIds = await readPhotoIds(sql, recordId);
     const { uses, shortages } = await applyDressingUses(sql, recordId, input.dressingUses);
     await updateRecord(sql, recordId, { ...input, dressingUses: uses }, clock.getCurrentTime());
-    await deleteRecordDraft(sql, recordId);
+    await deleteDraft(sql, recordId);
     return { shortages, previousFileNames: [...photoIds.keys()] };
   });
 

@@ -1,4 +1,6 @@
+import { EMPTY_DRAFT } from '../../src/domain/recordDraft';
 import { deleteRecord } from '../../src/services/deleteRecord';
+import { storeDraft } from '../../src/services/drafts';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import {
   addDressingType,
@@ -41,6 +43,26 @@ it('deletes every variant of the photos', async () => {
   await deleteRecord(dependencies, recordId);
 
   expect(await dependencies.fileStore.listFileNames('photos')).toEqual([]);
+});
+
+it('deletes a photo that only the edit draft has', async () => {
+  const recordId = await addRecord(dependencies);
+  const photos = [await addPhoto(dependencies)];
+  await storeDraft(dependencies, { recordId, draft: { ...EMPTY_DRAFT, photos } });
+
+  await deleteRecord(dependencies, recordId);
+
+  expect(await dependencies.fileStore.listFileNames('photos')).toEqual([]);
+});
+
+it('deletes the picker’s copy of a photo that is pending in the edit draft', async () => {
+  const recordId = await addRecord(dependencies);
+  const pendingPhotos = [dependencies.photoPicker.createPickedPhoto()];
+  await storeDraft(dependencies, { recordId, draft: { ...EMPTY_DRAFT, pendingPhotos } });
+
+  await deleteRecord(dependencies, recordId);
+
+  expect(dependencies.fileStore.moduleCacheFiles.size).toBe(0);
 });
 
 it('keeps the photo files if the commit fails', async () => {
