@@ -5,7 +5,7 @@ import { addImportedPhoto, addPendingPhotos } from '../domain/draftPhotos';
 import type { PendingPhoto, RecordDraft } from '../types/recordDraft';
 import type { AppDependencies } from './dependencies';
 import { storeDraft } from './drafts';
-import { importPhoto } from './importPhoto';
+import { discardPendingPhotos, importPhoto } from './importPhoto';
 
 const recoveryLock = new Mutex();
 
@@ -23,6 +23,7 @@ async function addToLatestDraft(
   for (const source of draft.pendingPhotos) {
     draft = addImportedPhoto(draft, source, await importPhoto(dependencies, source));
     await storeDraft(dependencies, { recordId, draft });
+    await discardPendingPhotos(dependencies, [source]);
   }
 }
 

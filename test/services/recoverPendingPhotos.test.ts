@@ -29,6 +29,15 @@ it('imports the pending photo into the draft that was stored last', async () => 
   ]);
 });
 
+it('deletes the picker’s copy of an imported photo, which may hold GPS tags', async () => {
+  await storeDraft(dependencies, { recordId: null, draft: EMPTY_DRAFT });
+  dependencies.photoPicker.pendingSelection = [{}];
+
+  await recoverPendingPhotos(dependencies);
+
+  expect(dependencies.fileStore.moduleCacheFiles.size).toBe(0);
+});
+
 it('leaves the photo pending, with its source, if the import fails', async () => {
   await storeDraft(dependencies, { recordId: null, draft: EMPTY_DRAFT });
   dependencies.photoPicker.pendingSelection = [{}];
