@@ -10,7 +10,7 @@ import { showMessage } from './dialog';
 import { refreshDrafts } from './drafts';
 import { showToast } from './toast';
 
-/** Listing the photo directory is synchronous, so it waits until the first screen has settled. */
+/** The cleanup shares the database queue with the first screen's queries, so it runs after them. */
 const CLEANUP_DELAY_MS = 3000;
 
 async function recoverAndNotify(dependencies: AppDependencies): Promise<void> {
