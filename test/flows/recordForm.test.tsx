@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/recordForm/SaveButtons';
 import { MINUTE_MS } from '../../src/domain/time';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import { advanceTime, findControl, flushUpdates, renderApp, typeText } from '../support';
@@ -70,6 +71,15 @@ describe('saving', () => {
     expect(await readAllRecords(dependencies)).toHaveLength(1);
   });
 
+  it('shows no error on the next form after a double tap on 保存して次へ', async () => {
+    await openNewRecordForm(dependencies);
+    await pressControls('左手', '痛み1');
+
+    await pressControls('保存して次へ', '保存して次へ');
+
+    expect(screen.queryAllByRole('alert')).toHaveLength(0);
+  });
+
   it('clears only the error of the field that was corrected', async () => {
     await openNewRecordForm(dependencies);
 
@@ -111,6 +121,7 @@ describe('date and time', () => {
   it('keeps a date that was set by hand after 保存して次へ', async () => {
     await openNewRecordForm(dependencies);
     await pressControls('日時を変える', '前の日', '決定', '左手', '痛み1', '保存して次へ');
+    await advanceTime(dependencies, DOUBLE_TAP_INTERVAL_MS);
 
     await pressControls('右手', '痛み2', '保存');
 

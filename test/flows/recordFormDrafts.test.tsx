@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/recordForm/SaveButtons';
 import { DAY_MS } from '../../src/domain/time';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import { advanceTime, findControl, queryControl, restartApp, typeText } from '../support';
@@ -29,7 +30,9 @@ describe('after a restart', () => {
     dependencies = await restartApp(dependencies);
     await pressControls('新しい記録');
     expect(screen.getByText('1月10日 20:15 左手 写真2枚')).toBeOnTheScreen();
-    await pressControls('続きから書く', '保存');
+    await pressControls('続きから書く');
+    await advanceTime(dependencies, DOUBLE_TAP_INTERVAL_MS);
+    await pressControls('保存');
 
     expect(await readAllRecords(dependencies)).toMatchObject([
       { painLevel: 2, note: '途中まで', photos: [{}, {}] },
@@ -112,6 +115,15 @@ describe('leaving', () => {
     expect(await readAllDrafts(dependencies)).toEqual([]);
     expect(await dependencies.fileStore.listFileNames('photos')).toEqual([]);
   });
+});
+
+it('does not save an unfinished draft when a double tap on 続きから書く lands on 保存', async () => {
+  await openNewRecordForm(dependencies);
+  await pressControls('左手', '痛み2', '戻る', '下書きを残す', '新しい記録');
+
+  await pressControls('続きから書く', '保存');
+
+  expect(await readAllRecords(dependencies)).toHaveLength(0);
 });
 
 it('asks again before 破棄して新しく書く deletes photos', async () => {

@@ -35,10 +35,11 @@ export function RecordFormFlow({
     return createRecordForm({ dependencies, recordId, initialDraft }, draft);
   }
 
-  const [form, setForm] = useState(() => {
+  const [firstForm] = useState(() => {
     if (!storedEntry) return createForm();
     return shouldResume && storedEntry.draft ? createForm(storedEntry.draft) : null;
   });
+  const [form, setForm] = useState(firstForm);
 
   function openNextForm(savedForm: RecordForm): void {
     const nextDraft = createNextDraft(savedForm.store.getState().draft);
@@ -55,6 +56,7 @@ export function RecordFormFlow({
         title={title}
         form={form}
         frequentSites={frequentSites}
+        isReplacement={form !== firstForm}
         onNext={() => openNextForm(form)}
       />
     );

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RECORD_FIELDS, type RecordField } from '../../domain/recordForm';
 import { useLeaveGuard } from '../../state/navigation';
@@ -13,8 +12,6 @@ import {
 import { useSaveRecord } from '../../state/recordForm/useSaveRecord';
 import { useFieldErrors } from '../../state/useFieldErrors';
 import type { BodySite } from '../../types/bodySite';
-import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { FieldError } from '../ui/FieldError';
 import { ScrollContent } from '../ui/ScrollContent';
@@ -24,6 +21,7 @@ import { FormNotices } from './FormNotices';
 import { NoteField } from './NoteField';
 import { PainSection } from './PainSection';
 import { PhotoSection } from './PhotoSection';
+import { SaveButtons } from './SaveButtons';
 import { SiteSection } from './SiteSection';
 import { SymptomFields } from './SymptomFields';
 import { TimeRow } from './TimeRow';
@@ -32,6 +30,8 @@ interface RecordFormScreenProps {
   title: string;
   form: RecordForm;
   frequentSites: readonly BodySite[];
+  /** True if the form replaces the draft prompt or the previous form, with no transition. */
+  isReplacement: boolean;
   /** Called after 保存して次へ has saved. */
   onNext: () => void;
 }
@@ -41,9 +41,9 @@ export function RecordFormScreen({
   title,
   form,
   frequentSites,
+  isReplacement,
   onNext,
 }: RecordFormScreenProps): ReactElement {
-  const { t } = useTranslation();
   const { errors, showErrors, clearError } = useFieldErrors<RecordField>();
   const [saveForm, isSaving] = useSaveRecord(form, showErrors);
   const hasChanges = useFormState(
@@ -69,23 +69,12 @@ export function RecordFormScreen({
   }, [form]);
 
   const footer = (
-    <ButtonRow>
-      {form.recordId === null && (
-        <Button
-          label={t('recordForm.saveAndNext')}
-          variant="secondary"
-          size="large"
-          onPress={() => saveForm(onNext)}
-        />
-      )}
-      <Button
-        label={t('common.save')}
-        size="large"
-        isBusy={isSaving}
-        onPress={saveForm}
-        style={{ minWidth: 140 }}
-      />
-    </ButtonRow>
+    <SaveButtons
+      isReplacement={isReplacement}
+      isSaving={isSaving}
+      onSave={saveForm}
+      onSaveAndNext={form.recordId === null ? () => saveForm(onNext) : undefined}
+    />
   );
 
   return (
