@@ -25,25 +25,27 @@ export async function readFrequentSites(sql: SqlExecutor): Promise<BodySite[]> {
 
 /**
  * Returns the active dressings of the latest other record that used any. A record that shares a
- * site wins, because each wound has its own dressings.
+ * site wins, because each wound has its own dressings. A record after `untilMs` is skipped.
  */
 export function readPreviousDressingUses(
   sql: SqlExecutor,
   { recordId, bodySites }: FormSubject,
+  untilMs: number | null = null,
 ): Promise<RecordInput['dressingUses']> {
   return sql.getAll(
     `SELECT dressing_type_id AS dressingTypeId, count
      FROM dressing_uses AS uses CROSS JOIN dressing_types AS types ON types.id = dressing_type_id
      WHERE NOT is_archived AND record_id = (
        SELECT id FROM (${RECENT_RECORDS}) AS recent
-       WHERE id IS NOT ? AND EXISTS (SELECT 1 FROM dressing_uses WHERE record_id = recent.id)
+       WHERE id IS NOT ? AND recorded_at <= ?
+         AND EXISTS (SELECT 1 FROM dressing_uses WHERE record_id = recent.id)
        ORDER BY EXISTS (
          SELECT 1 FROM record_sites
          WHERE record_id = recent.id AND body_site IN (SELECT value FROM json_each(?))
        ) DESC, local_date DESC, recorded_at DESC, id DESC
        LIMIT 1)
      ORDER BY uses.id`,
-    [recordId, JSON.stringify(bodySites)],
+    [recordId, untilMs ?? Number.MAX_SAFE_INTEGER, JSON.stringify(bodySites)],
   );
 }
 

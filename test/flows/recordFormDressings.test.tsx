@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { updateDressingArchived } from '../../src/database/dressingTypes';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import { findControl, queryControl, typeText } from '../support';
-import { addDressingType, addRecord, readStock } from '../support/recordBuilders';
+import { addDressingType, addDressingUse, addRecord, readStock } from '../support/recordBuilders';
 import {
   openEditRecordForm,
   openNewRecordForm,
@@ -36,6 +36,18 @@ it('copies the counts of the previous record', async () => {
   await pressControls('痛み1', '前回と同じ数', '保存');
 
   expect(await readStock(dependencies, dressingTypeId)).toBe(4);
+});
+
+it('copies the counts from before an edited record, not those of a later one', async () => {
+  const dressingTypeId = await addDressingType(dependencies, { stock: 20 });
+  await addDressingUse(dependencies, dressingTypeId, 2, '2027-01-01');
+  const recordId = await addDressingUse(dependencies, dressingTypeId, 1, '2027-01-02');
+  await addDressingUse(dependencies, dressingTypeId, 7, '2027-01-03');
+  await openEditRecordForm(dependencies, recordId);
+
+  await pressControls('前回と同じ数', '保存');
+
+  expect((await readAllRecords(dependencies))[1].dressingUses).toMatchObject([{ count: 2 }]);
 });
 
 it('offers an archived type only in the edit of a record that uses it', async () => {

@@ -26,10 +26,11 @@ export function DressingSection({ form, error }: FormSectionProps): ReactElement
   const [usesAtOpen] = useState([...uses, ...form.initialDraft.dressingUses]);
   const [expandedId, setExpandedId] = useState<number | null>(null);
   const subject = { recordId: form.recordId, bodySites: useDraftField(form, 'bodySites') };
+  const untilMs = useDraftField(form, 'recordedAt')?.epochMs ?? null;
   const typesQuery = useDatabaseQuery(['recordFormDressingTypes'], readDressingTypes);
   const { data: previousUses = [] } = useDatabaseQuery(
-    ['previousDressingUses', subject],
-    (sql) => readPreviousDressingUses(sql, subject),
+    ['previousDressingUses', subject, untilMs],
+    (sql) => readPreviousDressingUses(sql, subject, untilMs),
     { placeholderData: keepPreviousData },
   );
   const types = typesQuery.data?.filter(
