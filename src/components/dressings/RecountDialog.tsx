@@ -74,13 +74,7 @@ export function RecountDialog({ type, onClose }: RecountDialogProps): ReactEleme
       {failure && <Banner tone="danger" title={failure.title} message={failure.message} />}
       <ButtonRow>
         <Button label={t('common.cancel')} variant="secondary" size="large" onPress={onClose} />
-        <Button
-          label={t('common.save')}
-          icon="checkmark"
-          size="large"
-          isBusy={isSaving}
-          onPress={saveRecount}
-        />
+        <Button label={t('common.save')} size="large" isBusy={isSaving} onPress={saveRecount} />
       </ButtonRow>
     </Dialog>
   );

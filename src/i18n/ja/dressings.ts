@@ -13,14 +13,14 @@ export const dressings = {
   underOneDay: 'あと1日未満',
   boxAndThreshold: '1箱 {{box}}　補充の目安 {{threshold}}',
   forecastNote:
-    '残りの日数は、最近30日間の使い方から計算しためやすです。使い始めて7日たつと表示されます。',
+    '残りの日数は、最近30日間の使い方からの目安です。\n使い始めて7日たつと表示されます。',
   addBox: '1箱追加',
   boxAdded: '在庫に{{amount}}追加しました',
   recount: {
     open: '数え直す',
     title: 'いま手元にいくつありますか？',
     currentStock: 'アプリでは{{amount}}',
-    note: '使用の合計はそのままです。これまでの記録を編集・削除しても、在庫は変わらなくなります。',
+    note: '使用の合計はそのままです。\nこれまでの記録を編集・削除しても、\n在庫は変わらなくなります。',
     saved: '在庫を{{amount}}にしました',
   },
   archive: {
@@ -48,7 +48,7 @@ export const dressings = {
   },
   form: {
     addTitle: '新しい被覆材',
-    editTitle: '被覆材の編集',
+    editTitle: '被覆材を編集',
     notFound: 'この被覆材は見つかりません',
     namePlaceholder: '例：フォーム材',
     sizePlaceholder: '例：10×10cm',
@@ -61,9 +61,9 @@ export const dressings = {
   },
   removal: {
     title: 'この被覆材を削除しますか？',
-    unusedMessage: '記録では使われていません。削除すると、元には戻せません。',
+    unusedMessage: '記録では使われていません。\n削除すると、元には戻せません。',
     usedMessage:
-      '記録で使われているため、「使わなくなった被覆材」に移します。これまでの記録には名前が残り、あとから一覧に戻せます。',
+      '記録で使われているため、\n「使わなくなった被覆材」に移します。\n記録には名前が残り、あとから戻せます。',
     deleted: '被覆材を削除しました',
     archived: '「使わなくなった被覆材」に移しました',
   },

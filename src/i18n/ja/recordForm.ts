@@ -24,20 +24,18 @@ export const recordForm = {
     sensitive: 'デリケート',
     earlier: '{{sites}}の前回の写真',
     deniedTitle: 'カメラや写真を使えません',
-    denied:
-      '傷の写真を残すには、端末の設定でこのアプリに許可してください。写真なしでも記録は保存できます。',
+    denied: '傷の写真を残すには、許可が必要です。\n写真なしでも、記録は保存できます。',
     pendingTitle: '写真{{total}}枚を取り込めませんでした',
     pendingDiskFull:
-      '端末の空き容量が足りません。使っていないアプリや動画を整理してから、もう一度お試しください。',
-    pendingFailed:
-      '写真を読み込めなかったか、途中で止まりました。ほかの写真と入力した内容は残っています。',
+      '端末の空き容量が足りません。\n使っていないアプリや動画を整理してから、もう一度お試しください。',
+    pendingFailed: '写真を最後まで読み込めませんでした。\nほかの写真と入力した内容は残っています。',
     pendingError: '取り込めていない写真があります。もう一度試すか、取り込みをやめてください。',
     removePending: '取り込みをやめる',
     removePendingTitle: '取り込めなかった写真を削除しますか？',
     assignment: 'この写真の部位',
     remove: 'この写真を削除',
     removeTitle: 'この写真を削除しますか？',
-    removeMessage: 'このアプリで撮った写真は、ほかの場所には残っていません。',
+    removeMessage: 'このアプリで撮った写真は、\nほかの場所には残っていません。',
   },
   dressings: {
     title: '使った被覆材',
@@ -47,7 +45,7 @@ export const recordForm = {
     increase: '増やす',
     decrease: '減らす',
     stock: '在庫 {{amount}}',
-    archived: '使用を終了',
+    archived: '使わなくなった被覆材',
     invalid: '数を確かめてください',
     add: '被覆材を追加',
     emptyMessage: '使った数と在庫を記録できます',
@@ -58,14 +56,15 @@ export const recordForm = {
   time: { change: '日時を変える', title: '記録の日時', banner: '{{dateTime}} の記録' },
   shortage: {
     title: '在庫が足りませんでした',
-    message: '記録は保存し、在庫は0にしました。手もとに残っているときは、数え直してください。',
+    message: '記録は保存し、在庫は0にしました。\n手元に残っていたら、数え直してください。',
     missing: '：{{amount}}不足',
     recount: '数え直す',
   },
   leave: {
     title: '下書きを残しますか？',
-    newMessage: '残しておくと、ホームから続きを書けます。破棄すると、追加した写真も消えます。',
-    editMessage: '残しておくと、ホームから続きを書けます。破棄すると、編集する前の記録に戻ります。',
+    newMessage: '残すと、ホームから続きを書けます。\n破棄すると、追加した写真も消えます。',
+    editMessage:
+      '残すと、ホームから続きを書けます。\n破棄すると、編集する前の記録に戻り、\n追加した写真も消えます。',
     keep: '下書きを残す',
   },
   draft: {
@@ -79,9 +78,9 @@ export const recordForm = {
     discardPhotosTitle: '下書きの写真{{total}}枚も削除しますか？',
     unreadableTitle: '下書きを読み込めません',
     unreadable:
-      '下書きとその写真には手を加えていません。破棄すると、どちらも削除されます。保存済みの記録はそのまま残ります。',
+      '下書きとその写真には手を加えていません。\n破棄すると、どちらも削除されます。\n保存済みの記録はそのまま残ります。',
     writeFailedTitle: '下書きを残せていません',
-    writeFailed: 'アプリを閉じると入力が消えてしまいます。端末の空き容量を確かめてください。',
+    writeFailed: 'アプリを閉じると入力が消えてしまいます。\n端末の空き容量を確かめてください。',
   },
   recovery: {
     done: '撮った写真を、書きかけの記録に入れました',
