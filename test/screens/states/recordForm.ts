@@ -2,6 +2,7 @@ import type { PreviewApp } from '../../browser/app';
 import type { ScreenState } from '../screenState';
 
 const NEW_FORM = { scenario: 'sample', path: '/record-form' } as const;
+const EDIT_FORM = { scenario: 'sample', path: '/record-form?recordId=1' } as const;
 const FIRST_FORM = { scenario: 'onboarded', path: '/record-form' } as const;
 
 async function addPhotos(app: PreviewApp, photoCount: number): Promise<void> {
@@ -21,12 +22,22 @@ async function reopenDraft(app: PreviewApp): Promise<void> {
   await app.pressControl('新しい記録');
 }
 
+async function leaveChangedForm(app: PreviewApp): Promise<void> {
+  await app.pressControl('痛み0');
+  await app.pressControl('戻る');
+}
+
+async function failImport(app: PreviewApp): Promise<void> {
+  await app.choosePhotos('写真を選ぶ', 1);
+  await app.waitForText('写真1枚を取り込めませんでした');
+}
+
 export const states: ScreenState[] = [
   { name: 'record-form-first', ...FIRST_FORM },
   { name: 'record-form-preselected', ...NEW_FORM },
   { name: 'record-form-loading', ...NEW_FORM, conditions: ['slowRead'] },
   { name: 'record-form-error', ...NEW_FORM, conditions: ['readFailure'] },
-  { name: 'record-form-edit', scenario: 'sample', path: '/record-form?recordId=1' },
+  { name: 'record-form-edit', ...EDIT_FORM },
   { name: 'record-form-unknown-id', scenario: 'onboarded', path: '/record-form?recordId=9' },
   {
     name: 'record-form-filled',
@@ -81,9 +92,15 @@ export const states: ScreenState[] = [
     name: 'record-form-import-failed',
     ...FIRST_FORM,
     conditions: ['photoImportFailure'],
+    steps: failImport,
+  },
+  {
+    name: 'record-form-import-cancel',
+    ...FIRST_FORM,
+    conditions: ['photoImportFailure'],
     steps: async (app) => {
-      await app.choosePhotos('写真を選ぶ', 1);
-      await app.waitForText('写真1枚を取り込めませんでした');
+      await failImport(app);
+      await app.pressControl('取り込みをやめる');
     },
   },
   {
@@ -111,12 +128,15 @@ export const states: ScreenState[] = [
       await app.pressControl('保存');
     },
   },
+  { name: 'record-form-leave', ...NEW_FORM, steps: leaveChangedForm },
+  { name: 'record-form-edit-leave', ...EDIT_FORM, steps: leaveChangedForm },
   {
-    name: 'record-form-leave',
-    ...NEW_FORM,
+    name: 'record-form-edit-draft',
+    ...EDIT_FORM,
     steps: async (app) => {
-      await app.pressControl('痛み3');
-      await app.pressControl('戻る');
+      await leaveChangedForm(app);
+      await app.pressControl('下書きを残す');
+      await app.restart(EDIT_FORM.path);
     },
   },
   { name: 'record-form-draft', ...NEW_FORM, steps: reopenDraft },
