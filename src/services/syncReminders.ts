@@ -18,6 +18,11 @@ import { addLocalDays } from '../domain/time';
 import type { AppDependencies } from './dependencies';
 import { getCurrentWallTime } from './reminderOccurrences';
 
+interface SyncOptions {
+  /** Also schedules what is already pending, which replaces it under the same identifier. */
+  reschedulesPending: boolean;
+}
+
 const syncQueue = new Mutex();
 
 function isSameNotification(pending: PendingNotification, planned: PlannedNotification): boolean {
@@ -28,11 +33,12 @@ function isSameNotification(pending: PendingNotification, planned: PlannedNotifi
   );
 }
 
-/** Cancels what `plan` lacks and schedules what it adds. Returns the entries that were rejected. */
+/** Cancels what `plan` lacks and schedules what it adds. Returns the entries left unscheduled. */
 async function applyPlan(
   scheduler: ReminderScheduler,
   pendingNotifications: readonly PendingNotification[],
   plan: readonly PlannedNotification[],
+  { reschedulesPending }: SyncOptions,
 ): Promise<PlannedNotification[]> {
   for (const pending of pendingNotifications) {
     if (plan.some((planned) => isSameNotification(pending, planned))) continue;
@@ -41,16 +47,20 @@ async function applyPlan(
 
   const rejected: PlannedNotification[] = [];
   for (const planned of plan) {
-    if (pendingNotifications.some((pending) => isSameNotification(pending, planned))) continue;
+    const isPending = pendingNotifications.some((pending) => isSameNotification(pending, planned));
+    if (isPending && !reschedulesPending) continue;
     const { notificationId: identifier, title, body, fireAt } = planned;
-    await scheduler
-      .scheduleNotification({ identifier, title, body, fireAt })
-      .catch(() => rejected.push(planned));
+    await scheduler.scheduleNotification({ identifier, title, body, fireAt }).catch(() => {
+      if (!isPending) rejected.push(planned);
+    });
   }
   return rejected;
 }
 
-async function runSync({ database, clock, reminderScheduler }: AppDependencies): Promise<void> {
+async function runSync(
+  { database, clock, reminderScheduler }: AppDependencies,
+  options: SyncOptions,
+): Promise<void> {
   const isAllowed = (await reminderScheduler.getPermissionStatus()) === 'granted';
   const pendingNotifications = await reminderScheduler.listPendingNotifications();
   const now = getCurrentWallTime(clock);
@@ -70,7 +80,7 @@ async function runSync({ database, clock, reminderScheduler }: AppDependencies):
   const plan = isAllowed
     ? planNotifications(reminders, dueNotifications, context).slice(0, capacity)
     : [];
-  const rejected = await applyPlan(reminderScheduler, replaceable, plan);
+  const rejected = await applyPlan(reminderScheduler, replaceable, plan, options);
 
   await database.write(async (sql) => {
     const accepted = plan.filter((planned) => !rejected.includes(planned));
@@ -90,7 +100,15 @@ async function runSync({ database, clock, reminderScheduler }: AppDependencies):
  * overlapping ones cannot schedule a duplicate. Do not call it inside a database task.
  */
 export function syncReminders(dependencies: AppDependencies): Promise<void> {
-  return syncQueue.runExclusive(() => runSync(dependencies));
+  return syncQueue.runExclusive(() => runSync(dependencies, { reschedulesPending: false }));
+}
+
+/**
+ * Like `syncReminders`, but does not trust the pending list. Android keeps listing a notification
+ * whose alarm a force stop cancelled, and applies the exact-alarm permission to new alarms only.
+ */
+export function rescheduleReminders(dependencies: AppDependencies): Promise<void> {
+  return syncQueue.runExclusive(() => runSync(dependencies, { reschedulesPending: true }));
 }
 
 export function waitForReminderSync(): Promise<void> {

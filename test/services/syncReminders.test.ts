@@ -1,7 +1,7 @@
 import { insertReminder } from '../../src/database/reminders';
 import { readSettings } from '../../src/database/settings';
 import { addLocalDays } from '../../src/domain/time';
-import { syncReminders } from '../../src/services/syncReminders';
+import { rescheduleReminders, syncReminders } from '../../src/services/syncReminders';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import {
   addReminder,
@@ -165,6 +165,25 @@ describe('reconciliation', () => {
     const [before, after] = dependencies.reminderScheduler.getPendingRequests();
     expect(before?.fireAt).toBe(Date.parse('2027-03-09T20:00-05:00'));
     expect(after?.fireAt).toBe(Date.parse('2027-03-16T20:00-04:00'));
+  });
+});
+
+describe('rescheduleReminders', () => {
+  it('leaves one notification for a reminder that was already pending', async () => {
+    await addReminder(dependencies);
+
+    await rescheduleReminders(dependencies);
+
+    expect(listPendingTimes(dependencies)).toEqual(['2027-01-13 10:30']);
+  });
+
+  it('keeps a pending reminder scheduled when its replacement is rejected', async () => {
+    await addReminder(dependencies);
+    dependencies.reminderScheduler.scheduleError = new Error('Scheduler unavailable');
+
+    await rescheduleReminders(dependencies);
+
+    expect(await listUpcomingStates(dependencies)).toEqual(['scheduled']);
   });
 });
 
