@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
 import * as v from 'valibot';
 
+import { NewReminderForm } from '../../src/components/reminders/NewReminderForm';
 import { ReminderEditor } from '../../src/components/reminders/ReminderEditor';
-import { ReminderForm } from '../../src/components/reminders/ReminderForm';
-import { IntegerParameterSchema } from '../../src/domain/routeParameters';
+import { IntegerParameterSchema, LocalDateSchema } from '../../src/domain/routeParameters';
 import { useRouteParameters } from '../../src/state/navigation';
 
-const ParametersSchema = v.object({ id: v.optional(IntegerParameterSchema) });
+const ParametersSchema = v.object({
+  id: v.optional(IntegerParameterSchema),
+  date: v.optional(LocalDateSchema),
+});
 
-/** Adds a reminder, or edits the one that `id` names. */
+/** Edits the reminder with `id`, or adds one, on `date` if that is given. */
 export default function ReminderFormScreen(): ReactElement {
   const parameters = useRouteParameters(ParametersSchema);
   if (parameters === null) return <ReminderEditor id={null} />;
-  if (parameters.id === undefined) return <ReminderForm reminder={null} />;
-  return <ReminderEditor key={parameters.id} id={parameters.id} />;
+  const { id, date } = parameters;
+  if (id === undefined) return <NewReminderForm key={date} date={date} />;
+  return <ReminderEditor key={id} id={id} />;
 }

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 
-import { createReminderFormValues, ReminderFormSchema } from '../domain/reminderForm';
+import { ReminderFormSchema } from '../domain/reminderForm';
 import { parseForm } from '../domain/validation';
 import { t } from '../i18n';
 import { removeReminder, saveReminder } from '../services/reminders';
-import type { Reminder, ReminderInput } from '../types/reminder';
+import type { ReminderInput } from '../types/reminder';
 import { confirmDeletion, showMessage } from './dialog';
 import { useLeaveGuard } from './navigation';
 import { useServiceMutation } from './queries';
-import { useToday } from './time';
 import { showToast } from './toast';
 import { useAction } from './useAction';
 import { useFieldErrors, type FieldErrorState } from './useFieldErrors';
@@ -19,13 +18,14 @@ interface ReminderFormState {
   isSaving: boolean;
   changeValues: (changes: Partial<ReminderInput>) => void;
   submitForm: () => void;
-  requestDeletion: (reminder: Reminder) => void;
+  requestDeletion: (reminderId: number) => void;
 }
 
-/** `initialReminder` is the reminder as the form found it on opening, or null for a new one. */
-export function useReminderForm(initialReminder: Reminder | null): ReminderFormState {
-  const today = useToday();
-  const [initialValues] = useState(() => createReminderFormValues(initialReminder, today));
+/** Holds the values of the reminder with `id`, or of a new reminder if `id` is null. */
+export function useReminderForm(
+  id: number | null,
+  initialValues: ReminderInput,
+): ReminderFormState {
   const [values, setValues] = useState(initialValues);
   const { errors, showErrors, clearError } = useFieldErrors<'title'>();
   const leaveScreen = useLeaveGuard(JSON.stringify(values) !== JSON.stringify(initialValues));
@@ -38,7 +38,7 @@ export function useReminderForm(initialReminder: Reminder | null): ReminderFormS
     if (!form.isValid) return;
 
     const input = { ...values, ...form.output };
-    const { outcome } = await runSave({ id: initialReminder?.id ?? null, input });
+    const { outcome } = await runSave({ id, input });
     if (outcome === 'fallback' || outcome === 'past') {
       await showMessage(
         t(`reminders.timing.${outcome}.title`),
@@ -54,15 +54,15 @@ export function useReminderForm(initialReminder: Reminder | null): ReminderFormS
     leaveScreen();
   });
 
-  const [requestDeletion] = useAction(async ({ id, repeatInterval }: Reminder) => {
+  const [requestDeletion] = useAction(async (reminderId: number) => {
     const message = t(
-      repeatInterval === 'none'
+      initialValues.repeatInterval === 'none'
         ? 'reminders.form.deleteMessage'
         : 'reminders.form.deleteRepeatingMessage',
     );
     if (!(await confirmDeletion(t('reminders.form.deleteTitle'), message))) return;
 
-    await runRemove(id);
+    await runRemove(reminderId);
     showToast({ message: t('reminders.form.deleted') });
     leaveScreen();
   });

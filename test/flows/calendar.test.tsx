@@ -126,6 +126,18 @@ describe('the selected day', () => {
     expect(queryControl('投与を追加')).toBeNull();
   });
 
+  test('予定を追加 adds a reminder on a future day', async () => {
+    await renderCalendar();
+    await pressControl('20日');
+    await pressControl('予定を追加');
+    await pressControl('皮膚科の受診');
+
+    await pressControl('保存');
+
+    expect(queryControl('10:00 皮膚科の受診')).toBeOnTheScreen();
+    expect(queryControl('20日')).toHaveProp('accessibilityHint', '水曜日、予定1件');
+  });
+
   test('a missed dose can be added on a past day', async () => {
     await renderCalendar(await createPartnerDependencies());
     await pressControl('3日');

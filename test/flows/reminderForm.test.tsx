@@ -121,8 +121,8 @@ it('asks before discarding a change', async () => {
   expect(screen.getByText('入力した内容を破棄しますか？')).toBeOnTheScreen();
 });
 
-it.each(['99', 'abc'])('explains that id %s does not exist', async (id) => {
-  await renderApp({ dependencies, initialUrl: `/reminder-form?id=${id}` });
+it.each(['id=99', 'id=abc', 'date=2027-02-31'])('shows a not-found state for %s', async (query) => {
+  await renderApp({ dependencies, initialUrl: `/reminder-form?${query}` });
 
   expect(screen.getByText('予定が見つかりません')).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import type { LocalDate } from '../../types/time';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 
-/** Adds a record or a dose on a day up to today. A later day links to Reminders. */
+/** Adds a record or a dose on a day up to today, and a reminder on a later day. */
 export function DayActions({ localDate }: { localDate: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
@@ -19,10 +19,9 @@ export function DayActions({ localDate }: { localDate: LocalDate }): ReactElemen
   if (localDate > today) {
     return (
       <Button
-        label={t('reminders.title')}
-        variant="secondary"
-        icon="notifications-outline"
-        onPress={() => router.push('/reminders')}
+        label={t('reminders.add')}
+        icon="add"
+        onPress={() => router.navigate(`/reminder-form?date=${localDate}`)}
       />
     );
   }
@@ -38,7 +37,7 @@ export function DayActions({ localDate }: { localDate: LocalDate }): ReactElemen
           label={t('calendar.addDose')}
           variant="secondary"
           icon="water-outline"
-          onPress={() => router.push(`/dose-form?date=${localDate}`)}
+          onPress={() => router.navigate(`/dose-form?date=${localDate}`)}
         />
       )}
     </ButtonRow>

@@ -11,7 +11,7 @@ import { ReminderForm } from './ReminderForm';
 
 const SKELETON_HEIGHTS = [84, 92, 164, 148];
 
-/** Loads a reminder and opens the form on it. `id` is null if the route's id was invalid. */
+/** Loads a reminder and opens the form on it. `id` is null if the route's parameters are invalid. */
 export function ReminderEditor({ id }: { id: number | null }): ReactElement {
   const { t } = useTranslation();
   const query = useDatabaseQuery(['reminder', id], async (sql) =>
@@ -21,7 +21,7 @@ export function ReminderEditor({ id }: { id: number | null }): ReactElement {
   // The form keeps the first result, because the query returns null after 削除.
   const [initialReminder, setInitialReminder] = useState<Reminder | null>(null);
   if (initialReminder === null && query.data) setInitialReminder(query.data);
-  if (initialReminder) return <ReminderForm reminder={initialReminder} />;
+  if (initialReminder) return <ReminderForm id={id} initialValues={initialReminder} />;
 
   return (
     <StackScreen title={t('reminders.form.editTitle')}>

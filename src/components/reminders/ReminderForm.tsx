@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../constants/layout';
 import { REMINDER_KINDS } from '../../constants/reminders';
 import { useReminderForm } from '../../state/useReminderForm';
-import type { Reminder } from '../../types/reminder';
+import type { ReminderInput } from '../../types/reminder';
 import { Button } from '../ui/Button';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Section } from '../ui/Section';
@@ -13,15 +13,21 @@ import { StackScreen } from '../ui/StackScreen';
 import { ReminderScheduleFields } from './ReminderScheduleFields';
 import { ReminderTitleField } from './ReminderTitleField';
 
-/** The screen that edits `reminder`, or adds a reminder if it is null. */
-export function ReminderForm({ reminder }: { reminder: Reminder | null }): ReactElement {
+interface ReminderFormProps {
+  /** Null for a new reminder. */
+  id: number | null;
+  initialValues: ReminderInput;
+}
+
+/** The screen that adds, edits or deletes a reminder. */
+export function ReminderForm({ id, initialValues }: ReminderFormProps): ReactElement {
   const { t } = useTranslation();
   const { values, titleError, isSaving, changeValues, submitForm, requestDeletion } =
-    useReminderForm(reminder);
+    useReminderForm(id, initialValues);
 
   return (
     <StackScreen
-      title={t(reminder ? 'reminders.form.editTitle' : 'reminders.form.addTitle')}
+      title={t(id === null ? 'reminders.form.addTitle' : 'reminders.form.editTitle')}
       footer={
         <Button label={t('common.save')} size="large" isBusy={isSaving} onPress={submitForm} />
       }
@@ -39,13 +45,13 @@ export function ReminderForm({ reminder }: { reminder: Reminder | null }): React
           />
         </Section>
         <ReminderScheduleFields values={values} onChange={changeValues} />
-        {reminder && (
+        {id !== null && (
           <Button
             label={t('common.delete')}
             variant="danger"
             icon="trash-outline"
             style={{ marginTop: SPACING.sm }}
-            onPress={() => requestDeletion(reminder)}
+            onPress={() => requestDeletion(id)}
           />
         )}
       </ScrollContent>

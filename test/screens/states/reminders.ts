@@ -35,6 +35,7 @@ export const states: ScreenState[] = [
   { name: 'reminders-failed', ...LIST, sql: REMINDERS, conditions: ['schedulingFailure'] },
   { name: 'reminders-exact-alarm', ...LIST, sql: REMINDERS, conditions: ['exactAlarmSettings'] },
   { name: 'reminder-form-new', ...NEW_FORM },
+  { name: 'reminder-form-from-calendar', ...NEW_FORM, path: '/reminder-form?date=2027-04-12' },
   { name: 'reminder-form-denied', ...NEW_FORM, conditions: ['notificationsDenied'] },
   { name: 'reminder-form-invalid', ...NEW_FORM, steps: (app) => app.pressControl('保存') },
   { name: 'reminder-form-date', ...NEW_FORM, steps: (app) => app.pressControl('日時を変える') },
