@@ -32,7 +32,7 @@ export function OccurrenceRows({
       label={label}
       description={describeReminder(reminder)}
       icon="notifications"
-      onPress={() => router.push(`/reminder-form?id=${reminder.id}`)}
+      onPress={() => router.navigate(`/reminder-form?id=${reminder.id}`)}
     />
   ));
 }

@@ -21,7 +21,7 @@ export function DoseRows({ doses }: { doses: readonly DoseLog[] }): ReactNode {
       label={label}
       description={item.note}
       leading={<IconTile name="water" color="dose" fill="doseFill" />}
-      onPress={() => router.push(`/dose-form?id=${item.id}`)}
+      onPress={() => router.navigate(`/dose-form?id=${item.id}`)}
     />
   ));
 }
