@@ -78,5 +78,5 @@ export function MonthDialog({ selectedDate, onSelect, onCancel }: MonthDialogPro
 const styles = StyleSheet.create({
   year: { padding: SPACING.md, borderRadius: RADIUS.input },
   months: { marginVertical: SPACING.sm },
-  month: { flexGrow: 1, minWidth: '30%', paddingHorizontal: SPACING.xs },
+  month: { flexGrow: 1, minWidth: '31%', paddingHorizontal: SPACING.xs },
 });

@@ -11,8 +11,8 @@ import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { NotificationTimingNotice } from './NotificationTimingNotice';
 
-/** The four labels do not fit on one line of a phone. */
-const LEAD_TIME_ROWS = [LEAD_MINUTES.slice(0, 2), LEAD_MINUTES.slice(2)];
+/** The four labels do not fit on one line of a phone, so the long first one has its own. */
+const LEAD_TIME_ROWS = [LEAD_MINUTES.slice(0, 1), LEAD_MINUTES.slice(1)];
 
 interface ReminderScheduleFieldsProps {
   values: ReminderInput;

@@ -20,7 +20,7 @@ export const doses = {
     notePlaceholder: '使った部位や、気づいたことなど',
     saved: '投与を保存しました',
     deleteTitle: 'この投与の記録を削除しますか？',
-    deleteMessage: '{{time}}の投与を削除します。元には戻せません。',
+    deleteMessage: '{{time}}の投与を削除します。\n元には戻せません。',
     deleted: '投与の記録を削除しました',
     notFound: '投与の記録が見つかりません',
   },

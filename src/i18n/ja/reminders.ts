@@ -8,7 +8,7 @@ export const reminders = {
   notificationBody: '{{date}}{{time}}の予定です。',
   empty: {
     title: 'まだ予定がありません',
-    message: '受診や被覆材の交換を登録しておくと、前もって通知でお知らせします。',
+    message: '受診や被覆材の交換を登録しておくと、\n前もって通知でお知らせします。',
   },
   next: {
     title: '次の予定',
@@ -64,7 +64,7 @@ export const reminders = {
     savedUnscheduled: '予定を保存しました。通知は届きません',
     deleteTitle: 'この予定を削除しますか？',
     deleteMessage: 'この予定の通知も取り消されます。',
-    deleteRepeatingMessage: 'くり返しのすべての回と、その通知がなくなります。',
+    deleteRepeatingMessage: 'すべての回と、その通知がなくなります。',
     deleted: '予定を削除しました',
   },
   timing: {

@@ -9,7 +9,7 @@ export const settings = {
     title: 'いつもの送り先',
     heading: '宛先の入力を省けます',
     message: '記録をメールで送るとき、\nこのアドレスが宛先に入ります。',
-    note: '自動で送られることはありません。登録をやめるときは、空欄にして保存してください。',
+    note: '自動で送られることはありません。\n登録をやめるときは、空欄で保存します。',
     placeholder: 'doctor@example.com',
     saved: 'メールアドレスを保存しました',
     cleared: 'メールアドレスは登録されていません',
@@ -34,7 +34,7 @@ export const settings = {
     deleting: '削除しています',
     done: {
       title: 'すべてのデータを削除しました',
-      message: 'アプリは、はじめて開いたときの状態に戻りました。',
+      message: 'アプリは、最初の状態に戻りました。',
     },
     incomplete: {
       title: '一部のファイルが残っています',
