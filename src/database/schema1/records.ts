@@ -1,5 +1,6 @@
 // record_sites repeats its record's date, time and pain, and photo_sites lists the sites that each
 // photo belongs to, so that a filter or a site's history reads one index range at any data size.
+// records_by_date ends in search_text, so that a note search reads only the rows that match.
 export const RECORD_TABLES = `
 CREATE TABLE records (
   id INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -14,7 +15,7 @@ CREATE TABLE records (
   created_at INTEGER NOT NULL,
   updated_at INTEGER NOT NULL
 ) STRICT;
-CREATE INDEX records_by_date ON records (local_date, recorded_at);
+CREATE INDEX records_by_date ON records (local_date, recorded_at, id, search_text);
 CREATE INDEX records_by_pain ON records (pain_level, local_date, recorded_at);
 
 CREATE TABLE record_sites (
