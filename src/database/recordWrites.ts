@@ -6,7 +6,7 @@ import { insertDressingUses } from './dressingUses';
 import { insertPhotos, readPhotoIds } from './photos';
 
 /** A record whose dressing uses have been applied to stock in the same transaction. */
-export interface StoredRecordInput extends RecordInput {
+interface StoredRecordInput extends RecordInput {
   dressingUses: StoredDressingUse[];
 }
 

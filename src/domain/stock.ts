@@ -1,6 +1,6 @@
 import type { StockLevel, UseDeduction } from '../types/dressing';
 
-export interface StockChange {
+interface StockChange {
   stock: number;
   use: UseDeduction;
   /** The part of an increase that the stock could not cover. */

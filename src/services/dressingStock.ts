@@ -12,7 +12,7 @@ import type { LocalDate } from '../types/time';
 import type { AppDependencies } from './dependencies';
 
 /** What `undoAddBox` needs to reverse one `addBox`. */
-export interface AddedBox {
+interface AddedBox {
   dressingTypeId: number;
   addedCount: number;
   recountRevision: number;

@@ -13,7 +13,7 @@ import type { DressingTypeInput, EditableDressingType } from '../types/dressing'
 import type { AppDependencies } from './dependencies';
 
 /** `duplicate` means that an active type has the same name and size, and nothing was written. */
-export type DressingSaveResult = 'saved' | 'duplicate';
+type DressingSaveResult = 'saved' | 'duplicate';
 
 interface DressingTypeEdit {
   id: number;

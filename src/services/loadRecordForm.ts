@@ -11,7 +11,7 @@ import type { LocalDate } from '../types/time';
 import type { AppDependencies } from './dependencies';
 import { waitForPhotoRecovery } from './recoverPendingPhotos';
 
-export interface RecordFormRequest {
+interface RecordFormRequest {
   /** Null for a new record, which may start with `date` and `bodySite`. */
   recordId: number | null;
   date?: LocalDate;
