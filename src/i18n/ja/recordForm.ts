@@ -31,7 +31,7 @@ export const recordForm = {
     pendingFailed: '写真を最後まで読み込めませんでした。\nほかの写真と入力した内容は残っています。',
     pendingError: '取り込めていない写真があります。もう一度試すか、取り込みをやめてください。',
     removePending: '取り込みをやめる',
-    removePendingTitle: '取り込めなかった写真を削除しますか？',
+    removePendingTitle: '取り込めなかった写真を\n削除しますか？',
     assignment: 'この写真の部位',
     remove: 'この写真を削除',
     removeTitle: 'この写真を削除しますか？',
