@@ -2,12 +2,18 @@ import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import type { ChartGeometry } from '../../domain/chartGeometry';
-import { useColors } from '../../state/theme';
+import { useColors, useScheme } from '../../state/theme';
 import type { SymptomLevel } from '../../types/record';
 
 /** Below this `dayWidth` a line is an unreadable zigzag. */
 const MIN_DAY_WIDTH_FOR_LINE = 5;
 const COLUMN_WIDTH_RATIO = 0.85;
+
+/** The colour of pain 5 is close to the dark card's, so the dark scheme needs more opacity. */
+const COLUMN_OPACITY = {
+  light: { withLine: 0.34, withoutLine: 0.5 },
+  dark: { withLine: 0.6, withoutLine: 0.9 },
+};
 
 interface LevelMarksProps {
   chart: ChartGeometry;
@@ -21,12 +27,13 @@ interface LevelMarksProps {
  */
 export function LevelMarks({ chart, baselineY, getColor }: LevelMarksProps): ReactElement {
   const colors = useColors();
+  const opacity = COLUMN_OPACITY[useScheme()];
   const { points, dayWidth, dotRadius } = chart;
   const hasLine = dayWidth >= MIN_DAY_WIDTH_FOR_LINE;
   const columnWidth = hasLine ? dayWidth * COLUMN_WIDTH_RATIO : dayWidth;
   return (
     <>
-      <G opacity={hasLine ? 0.34 : 0.5}>
+      <G opacity={hasLine ? opacity.withLine : opacity.withoutLine}>
         {points.map(({ localDate, level, x, y }) => (
           <Rect
             key={localDate}
