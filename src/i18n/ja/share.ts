@@ -11,7 +11,7 @@ export const share = {
     startDate: '開始日',
     endDate: '終了日',
     range: '{{start}} 〜 {{end}}',
-    startAfterEnd: '開始日が終了日よりあとになっています。開始日か終了日を変えてください。',
+    startAfterEnd: '開始日が終了日よりあとになっています。\nどちらかの日付を変えてください。',
     tooLong: '期間は{{limit}}日までです。いま{{days}}日あります。開始日か終了日を変えてください。',
   },
   siteFilter: '部位で絞る',
