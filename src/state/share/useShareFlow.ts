@@ -11,6 +11,7 @@ import { useDependencies } from '../dependencies';
 import { showError, showMessage } from '../dialog';
 import { showToast } from '../toast';
 import { useAction } from '../useAction';
+import { confirmStopSending } from './useUnsentPartsGuard';
 
 export interface ShareFlow {
   /** Null while the options are shown. A failure or a cancel leaves it unchanged. */
@@ -64,12 +65,17 @@ export function useShareFlow(): ShareFlow {
     showShareError,
   );
 
+  const [returnToOptions] = useAction(async () => {
+    const hasSentParts = step?.kind === 'oversize' && step.part.partNumber > 1;
+    if (!hasSentParts || (await confirmStopSending())) setStep(null);
+  });
+
   return {
     step,
     progress,
     startSharing: (request) => runTask((control) => shareReport(dependencies, request, control)),
     sendPart: (partRequest) => runTask((control) => sharePart(dependencies, partRequest, control)),
     cancelBuild: () => controllerRef.current?.abort(),
-    returnToOptions: () => setStep(null),
+    returnToOptions,
   };
 }

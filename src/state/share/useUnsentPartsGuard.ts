@@ -9,7 +9,7 @@ function hasUnsentParts(step: ShareStep | null): boolean {
   return !isDelivered || step.part.partNumber < step.part.partCount;
 }
 
-async function confirmStop(): Promise<boolean> {
+export async function confirmStopSending(): Promise<boolean> {
   const actionId = await showDialog({
     title: t('share.leave.title'),
     message: t('share.leave.message'),
@@ -21,5 +21,5 @@ async function confirmStop(): Promise<boolean> {
 
 /** Asks before leaving a split report that is partly sent, because it cannot be resumed. */
 export function useUnsentPartsGuard(step: ShareStep | null): void {
-  useLeaveGuard(hasUnsentParts(step), confirmStop);
+  useLeaveGuard(hasUnsentParts(step), confirmStopSending);
 }
