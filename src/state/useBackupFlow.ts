@@ -47,50 +47,56 @@ export function useBackupFlow(): BackupFlow {
   const updateSettings = useUpdateSettings();
   const { status, runTask, cancelTask } = useCancellableTask();
   const [step, setStep] = useState<BackupStep>({ name: 'overview' });
-  const unsharedFileRef = useRef<StoredFile | null>(null);
+  // The file to delete when the user answers or leaves. Null while another app may read it.
+  const disposableFileRef = useRef<StoredFile | null>(null);
 
   useLeaveGuard(status !== null || step.name !== 'overview', () =>
     confirmLeave(step.name === 'overview' ? 'creating' : step.name),
   );
   useEffect(
     () => () => {
-      if (unsharedFileRef.current) void discardFile(dependencies, unsharedFileRef.current);
+      if (disposableFileRef.current) void discardFile(dependencies, disposableFileRef.current);
     },
     [dependencies],
   );
 
+  function returnToOverview(): void {
+    if (disposableFileRef.current) void discardFile(dependencies, disposableFileRef.current);
+    disposableFileRef.current = null;
+    setStep({ name: 'overview' });
+  }
+
   const [startBackup] = useAction(async () => {
     const backup = await runTask((control) => createBackup(dependencies, control));
     if (!backup) return;
-    unsharedFileRef.current = backup.file;
+    disposableFileRef.current = backup.file;
     setStep({ name: 'ready', backup });
   });
 
   const [shareFile, isSharing] = useAction(async (backup: Backup) => {
-    unsharedFileRef.current = null;
     if (dependencies.clock.getCurrentTime() - backup.createdAt > MAX_UNSHARED_AGE_MS) {
-      await discardFile(dependencies, backup.file);
-      setStep({ name: 'overview' });
+      returnToOverview();
       startBackup();
       return;
     }
+    disposableFileRef.current = null;
     try {
-      await shareBackup(dependencies, backup);
+      disposableFileRef.current = await shareBackup(dependencies, backup);
       setStep({ name: 'shared', backup });
     } catch (error) {
-      setStep({ name: 'overview' });
+      returnToOverview();
       throw error;
     }
   });
 
   const [confirmSaved] = useAction(async (backup: Backup) => {
     await updateSettings({ lastBackupAt: backup.createdAt });
-    setStep({ name: 'overview' });
+    returnToOverview();
     showToast({ message: t('backup.shared.savedToast') });
   });
 
   function denySaved(): void {
-    setStep({ name: 'overview' });
+    returnToOverview();
     void showMessage(t('backup.shared.notSavedTitle'), t('backup.shared.notSavedMessage'));
   }
 

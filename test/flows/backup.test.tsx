@@ -91,6 +91,32 @@ describe('the backup screen', () => {
     expect(fileStore.files.size).toBe(0);
   });
 
+  it.each([
+    ['confirms the save', ['保存できた']],
+    ['denies the save', ['保存していない']],
+    ['leaves without an answer', ['戻る', '答えずに戻る']],
+  ])('deletes the shared file on iOS when the user %s', async (_name, controlNames) => {
+    const { fileStore } = await renderApp({ initialUrl: '/settings' });
+    await pressControl('バックアップ');
+    await pressControl('バックアップを作る');
+    await pressControl('保存先を選ぶ');
+
+    for (const name of controlNames) await pressControl(name);
+
+    expect(fileStore.files.size).toBe(0);
+  });
+
+  it('keeps the shared file on Android after the user confirms the save', async () => {
+    const { fileStore, shareSheet } = await openBackupScreen();
+    shareSheet.platform = 'android';
+    await pressControl('バックアップを作る');
+    await pressControl('保存先を選ぶ');
+
+    await pressControl('保存できた');
+
+    expect(await fileStore.listFileNames('exports')).toHaveLength(1);
+  });
+
   it('rebuilds a file that would expire soon after it is shared', async () => {
     const { clock, shareSheet } = await openBackupScreen();
     await pressControl('バックアップを作る');

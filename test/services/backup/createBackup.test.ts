@@ -119,10 +119,20 @@ describe('shareBackup', () => {
     expect(await device.database.read(readSettings)).toMatchObject({ lastBackupAt: null });
   });
 
-  it('deletes the file at once on iOS', async () => {
+  it('keeps the file on iOS, where the sheet may still be open', async () => {
     const device = await createFakeDependencies();
 
     await shareBackup(device, await createBackup(device, createTaskControl()));
+
+    expect(await device.fileStore.listFileNames('exports')).toHaveLength(1);
+  });
+
+  it('deletes the file if the sheet fails to open', async () => {
+    const device = await createFakeDependencies();
+    device.shareSheet.error = new Error('No current activity');
+    const backup = await createBackup(device, createTaskControl());
+
+    await expect(shareBackup(device, backup)).rejects.toThrow('No current activity');
 
     expect(device.fileStore.files.size).toBe(0);
   });
