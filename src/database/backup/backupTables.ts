@@ -39,11 +39,17 @@ export async function insertPhotoFile(
 }
 
 /** Returns those of the files in `names` that the backup has. */
-export function readPhotoFiles(sql: SqlExecutor, names: string[]): Promise<BackupPhotoFile[]> {
-  return sql.getAll<BackupPhotoFile>(
+export async function readPhotoFiles(
+  sql: SqlExecutor,
+  names: string[],
+): Promise<BackupPhotoFile[]> {
+  const files = await sql.getAll<BackupPhotoFile>(
     'SELECT name, md5, content FROM photo_files WHERE name IN (SELECT value FROM json_each(?))',
     [JSON.stringify(names)],
   );
+  // expo-sqlite returns a blob in native memory, on Android in the small Java heap. Hermes frees it
+  // only in a garbage collection and does not count its size. A copy counts, and so triggers one.
+  return files.map((file) => ({ ...file, content: file.content.slice() }));
 }
 
 /** Returns the size of the backup's photo files, without those of `excludedPhotoNames`. */
