@@ -8,6 +8,9 @@ export const SQLITE_HEADER_BYTES = 100;
 const SQLITE_MAGIC = 'SQLite format 3\0';
 const OFFSETS = { pageSize: 16, pageCount: 28, userVersion: 60, applicationId: 68 };
 
+/** Cloud services and mail apps may deliver a backup inside a ZIP archive. */
+const ZIP_MAGIC = 'PK\x03\x04';
+
 /** The two-byte field stores a page size of 65,536 as 1. */
 function decodePageSize(storedValue: number): number {
   return storedValue === 1 ? 65_536 : storedValue;
@@ -23,7 +26,11 @@ export function parseBackupHeader(
   maxSchemaVersion: number,
 ): number {
   if (fileBytes === 0) throw new InvalidBackupError('emptyFile', 'The file has 0 bytes');
-  if (!String.fromCharCode(...header).startsWith(SQLITE_MAGIC)) {
+  const headerText = String.fromCharCode(...header);
+  if (headerText.startsWith(ZIP_MAGIC)) {
+    throw new InvalidBackupError('zipArchive', 'The file has a ZIP header');
+  }
+  if (!headerText.startsWith(SQLITE_MAGIC)) {
     throw new InvalidBackupError('notDatabase', 'The file has no SQLite header');
   }
   if (header.length < SQLITE_HEADER_BYTES) {

@@ -33,6 +33,7 @@ export interface BackupPhotoFile {
 
 export type BackupRefusal =
   | 'emptyFile'
+  | 'zipArchive'
   | 'notDatabase'
   | 'otherApplication'
   | 'newerVersion'

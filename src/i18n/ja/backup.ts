@@ -123,6 +123,10 @@ export const backup = {
       title: 'ファイルが空です',
       message: '保存やダウンロードが終わっていないようです。終わってから選び直してください。',
     },
+    zipArchive: {
+      title: '圧縮されたファイルです',
+      message: 'ZIPファイルを展開（解凍）してから、\n中のバックアップを選んでください。',
+    },
     notDatabase: {
       title: 'バックアップではありません',
       message:

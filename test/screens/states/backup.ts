@@ -142,6 +142,7 @@ const restoreStates: ScreenState[] = [
     },
   },
   createRefusalState('empty', 'ファイルが空です', () => new Uint8Array()),
+  createRefusalState('zip', '圧縮されたファイルです', () => Buffer.from('PK\x03\x04')),
   createRefusalState('photo', 'バックアップではありません', () => createTestPhoto(0)),
   createRefusalState('truncated', '途中で切れています', (bytes) => bytes.subarray(0, -100)),
   createRefusalState('corrupt', 'ファイルが壊れています', (bytes) => bytes.fill(0, 8192)),

@@ -73,6 +73,11 @@ test.each<[string, string, () => Uint8Array | Promise<Uint8Array>]>([
     'バックアップではありません',
     () => encodeFakeImage({ width: 4, height: 3, seed: 1 }, 5000),
   ],
+  [
+    'a backup in a ZIP archive',
+    '圧縮されたファイルです',
+    () => Buffer.concat([Buffer.from('PK\x03\x04'), Buffer.alloc(26), backupBytes]),
+  ],
   ['an empty file', 'ファイルが空です', () => new Uint8Array()],
   [
     "another app's database",
