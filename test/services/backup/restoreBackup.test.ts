@@ -14,7 +14,7 @@ import {
   restoreFromBytes,
 } from '../../support/backups';
 import { editDatabaseFile } from '../../support/editDatabaseFile';
-import { addPhoto, addRecord } from '../../support/recordBuilders';
+import { addPhoto, addRecord, buildZonedTime, changeRecord } from '../../support/recordBuilders';
 
 describe('a restore', () => {
   it('reproduces every row and photo of 400 records with 1,200 photos', async () => {
@@ -29,6 +29,20 @@ describe('a restore', () => {
     expect([rows.records.length, rows.photos.length, Object.keys(files).length]).toEqual([
       400, 1200, 3600,
     ]);
+  });
+
+  it("accepts a backup made after an edit of a record's date, sites and pain", async () => {
+    const source = await createUsedDevice({ photosPerRecord: 2 });
+    await changeRecord(source, 1, {
+      recordedAt: buildZonedTime(source, '2026-12-31'),
+      bodySites: ['left_knee'],
+      painLevel: 5,
+    });
+    const target = await createFakeDependencies();
+
+    await restoreFromBytes(target, await exportBackup(source));
+
+    expect(await readUserData(target)).toEqual(await readUserData(source));
   });
 
   it('restores the backup of a device with no data', async () => {
