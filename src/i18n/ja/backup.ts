@@ -20,7 +20,7 @@ export const backup = {
     restoreSection: '機種変更のとき',
     restoreHint: '保存したファイルから記録を戻します',
   },
-  size: 'ファイルの大きさ',
+  size: '大きさ',
   recordTotal: '記録 {{total}}件',
   photoTotal: '写真 {{total}}枚',
   spaceShortfall: 'あと{{size}}の空きが必要です。使っていないアプリや動画を整理してください。',
@@ -48,7 +48,7 @@ export const backup = {
   },
   shared: {
     title: '保存できましたか？',
-    message: '選んだ保存先に、この大きさのファイルが\nあることを確かめてください。',
+    message: '選んだ保存先に、この大きさの\nファイルがあるか確かめてください。',
     saved: '保存できた',
     notSaved: '保存していない',
     savedToast: 'バックアップが完了しました',
@@ -121,7 +121,7 @@ export const backup = {
   refusals: {
     emptyFile: {
       title: 'ファイルが空です',
-      message: '保存やダウンロードが終わっていないようです。終わってから選び直してください。',
+      message: '中身を読み込めませんでした。\n端末にダウンロードしてから、\n選び直してください。',
     },
     zipArchive: {
       title: '圧縮されたファイルです',
