@@ -4,7 +4,8 @@ import { useRef } from 'react';
 import * as v from 'valibot';
 
 import { t } from '../i18n';
-import { showDialog, showError } from './dialog';
+import { showDialog } from './dialog';
+import { useAction } from './useAction';
 
 /** Goes back, or to Home if the screen was opened by a link and has no history. */
 export function navigateBack(): void {
@@ -40,15 +41,14 @@ export function useLeaveGuard(
 ): (navigate?: () => void) => void {
   const navigation = useNavigation();
   const isLeaveAllowedRef = useRef(false);
+  // An action ignores a second call, so a double tap on 戻る asks once.
+  const [leaveIfConfirmed] = useAction(async (leave: () => void) => {
+    if (await confirmLeave()) leave();
+  });
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (isLeaveAllowedRef.current) {
-      navigation.dispatch(action);
-      return;
-    }
-    confirmLeave().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(action);
-    }, showError);
+    if (isLeaveAllowedRef.current) navigation.dispatch(action);
+    else leaveIfConfirmed(() => navigation.dispatch(action));
   });
 
   return (navigate = navigateBack) => {
