@@ -8,6 +8,7 @@ import { AppText, type AppTextProps } from './AppText';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;
 const PRESSED_OPACITY = 0.8;
+const DISABLED_OPACITY = 0.45;
 
 export interface ControlProps {
   /** Both the visible title and the name that voice control listens for. Unique on its screen. */
@@ -49,8 +50,10 @@ export function Control({
     Animated.timing(pressProgress, { toValue, duration, useNativeDriver: true }).start();
   }
 
-  function interpolatePress(pressedValue: number): Animated.AnimatedInterpolation<number> {
-    return pressProgress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
+  function interpolatePress(
+    outputRange: [released: number, pressed: number],
+  ): Animated.AnimatedInterpolation<number> {
+    return pressProgress.interpolate({ inputRange: [0, 1], outputRange });
   }
 
   const title = (
@@ -77,8 +80,9 @@ export function Control({
         { minHeight: TARGET_SIZE.regular, minWidth: TARGET_SIZE.regular },
         style,
         {
-          opacity: isDisabled ? 0.45 : interpolatePress(PRESSED_OPACITY),
-          transform: [{ scale: interpolatePress(isMotionReduced ? 1 : PRESSED_SCALE) }],
+          // iOS ignores a plain opacity on a view whose opacity has been animated.
+          opacity: interpolatePress([isDisabled ? DISABLED_OPACITY : 1, PRESSED_OPACITY]),
+          transform: [{ scale: interpolatePress([1, isMotionReduced ? 1 : PRESSED_SCALE]) }],
         },
       ]}
     >

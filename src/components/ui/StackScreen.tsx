@@ -29,7 +29,7 @@ export function StackScreen({
       <AppText
         variant="sectionTitle"
         role="heading"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.2}
         isCentered
         style={styles.title}
       >
