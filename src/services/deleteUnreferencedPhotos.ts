@@ -5,6 +5,9 @@ import type { AppDependencies } from './dependencies';
 /** Files per database task. Other queries run between two tasks. */
 const BATCH_SIZE = 1000;
 
+/** Marks photos that outlived their database. No row refers to them, but they are the only copies. */
+const LOST_DATABASE_MARKER: StoredFile = { directory: 'photos', name: 'lost-database' };
+
 /** Returns the photo's `fileName` for any of its files, such as `<fileName>.full.jpg.partial`. */
 function getPhotoName(storedName: string): string {
   return storedName.replace(/\..*$/, '');
@@ -18,10 +21,9 @@ export async function deleteUnreferencedPhotos(
   { database, fileStore }: AppDependencies,
   launchedAt: number,
 ): Promise<void> {
-  // A new database beside existing photos means that the previous database was lost.
-  if (database.wasCreated) return;
-
   const storedNames = await fileStore.listFileNames('photos');
+  if (storedNames.includes(LOST_DATABASE_MARKER.name)) return;
+
   for (let offset = 0; offset < storedNames.length; offset += BATCH_SIZE) {
     const batch = storedNames.slice(offset, offset + BATCH_SIZE);
     const photoNames = [...new Set(batch.map(getPhotoName))];
@@ -31,7 +33,10 @@ export async function deleteUnreferencedPhotos(
     for (const name of batch.filter((name) => unreferencedNames.has(getPhotoName(name)))) {
       const file: StoredFile = { directory: 'photos', name };
       const info = await fileStore.getFileInfo(file);
-      if (info && info.modifiedAt < launchedAt) await fileStore.deleteFile(file);
+      if (!info || info.modifiedAt >= launchedAt) continue;
+      // An older file beside a new database means that the previous database was lost.
+      if (database.wasCreated) return fileStore.writeBytes(LOST_DATABASE_MARKER, new Uint8Array(1));
+      await fileStore.deleteFile(file);
     }
   }
 }

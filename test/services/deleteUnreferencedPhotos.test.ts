@@ -19,7 +19,8 @@ async function relaunch(): Promise<number> {
 }
 
 async function countPhotoFiles(): Promise<number> {
-  return (await dependencies.fileStore.listFileNames('photos')).length;
+  const names = await dependencies.fileStore.listFileNames('photos');
+  return names.filter((name) => name.endsWith('.jpg')).length;
 }
 
 it('deletes unreferenced files from before this launch, in every batch', async () => {
@@ -63,6 +64,16 @@ it('deletes nothing if this launch created the database', async () => {
   await addPhoto(dependencies);
 
   await deleteUnreferencedPhotos(dependencies, dependencies.clock.getCurrentTime() + 1000);
+
+  expect(await countPhotoFiles()).toBe(3);
+});
+
+it('keeps the photos of a lost database at later launches too', async () => {
+  await addPhoto(dependencies);
+  await deleteUnreferencedPhotos(dependencies, dependencies.clock.getCurrentTime() + 1000);
+  const launchedAt = await relaunch();
+
+  await deleteUnreferencedPhotos(dependencies, launchedAt);
 
   expect(await countPhotoFiles()).toBe(3);
 });
