@@ -37,7 +37,7 @@ export function createBrowserDevice(fixedTime?: number): BrowserDevice {
     clock,
     idGenerator: { generateId: () => crypto.randomUUID() },
     fileStore,
-    photoPicker: createBrowserPhotoPicker(),
+    photoPicker: createBrowserPhotoPicker(fileStore),
     filePicker: createBrowserFilePicker(fileStore),
     imageProcessor: createCanvasImageProcessor(fileStore),
     reminderScheduler: createFakeReminderScheduler(clock),

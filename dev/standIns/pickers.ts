@@ -31,12 +31,16 @@ async function pickPhotos(limit: number): Promise<PhotoPickResult> {
   return { status: 'picked', photos: await Promise.all(files.slice(0, limit).map(toPickedPhoto)) };
 }
 
-export function createBrowserPhotoPicker(): PhotoPicker {
+export function createBrowserPhotoPicker(fileStore: FileStore): PhotoPicker {
   return {
     takePhoto: () => pickPhotos(1),
     pickPhotos,
     getPendingPhotos: () => Promise.resolve([]),
-    discardPhoto: ({ uri }) => Promise.resolve(URL.revokeObjectURL(uri)),
+    movePhoto: async ({ uri }, destination) => {
+      const response = await fetch(uri);
+      await fileStore.writeBytes(destination, new Uint8Array(await response.arrayBuffer()));
+      URL.revokeObjectURL(uri);
+    },
   };
 }
 

@@ -11,7 +11,9 @@ export async function readUnreferencedPhotoNames(
 ): Promise<string[]> {
   const entries = await readDrafts(sql);
   if (entries.some(({ draft }) => draft === null)) return [];
-  const draftPhotos = entries.flatMap(({ draft }) => draft?.photos ?? []);
+  const draftPhotos = entries.flatMap(({ draft }) =>
+    draft ? [...draft.photos, ...draft.pendingPhotos] : [],
+  );
 
   const rows = await sql.getAll<{ value: string }>(
     `SELECT value FROM json_each(?)

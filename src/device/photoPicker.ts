@@ -1,3 +1,5 @@
+import type { StoredFile } from '../types/file';
+
 /** A temporary copy of a photo in any format, which may still hold GPS tags. */
 export interface PickedPhoto {
   uri: string;
@@ -14,6 +16,6 @@ export interface PhotoPicker {
   pickPhotos: (limit: number) => Promise<PhotoPickResult>;
   /** Returns, once, the photos of a pick during which Android killed the process. */
   getPendingPhotos: () => Promise<PickedPhoto[]>;
-  /** Deletes the picker's temporary copy. */
-  discardPhoto: (photo: PickedPhoto) => Promise<void>;
+  /** Moves the picker's copy out of the cache. A move needs no free space. */
+  movePhoto: (photo: PickedPhoto, destination: StoredFile) => Promise<void>;
 }

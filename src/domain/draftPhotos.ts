@@ -46,6 +46,6 @@ export function addImportedPhoto(
   return reconcilePhotos(draft, {
     ...draft,
     photos: [...draft.photos, photo],
-    pendingPhotos: draft.pendingPhotos.filter(({ uri }) => uri !== source.uri),
+    pendingPhotos: draft.pendingPhotos.filter(({ fileName }) => fileName !== source.fileName),
   });
 }

@@ -33,7 +33,9 @@ const DraftContentSchema = v.pipe(
     skinConditions: v.array(v.picklist(SKIN_CONDITIONS)),
     note: v.string(),
     photos: v.array(PhotoSchema),
-    pendingPhotos: v.array(v.object({ uri: v.string(), exifDateTime: v.nullable(v.string()) })),
+    pendingPhotos: v.array(
+      v.object({ fileName: v.string(), exifDateTime: v.nullable(v.string()) }),
+    ),
     dressingUses: v.array(v.object({ dressingTypeId: v.number(), countText: v.string() })),
   }),
 );

@@ -10,3 +10,8 @@ export function getPhotoFile(fileName: string, variant: PhotoVariant): StoredFil
 export function listPhotoFiles(fileName: string): StoredFile[] {
   return PHOTO_VARIANTS.map((variant) => getPhotoFile(fileName, variant));
 }
+
+/** Returns the file that holds a pending photo as it was picked, in any image format. */
+export function getSourceFile(fileName: string): StoredFile {
+  return { directory: 'photos', name: `${fileName}.source.jpg` };
+}

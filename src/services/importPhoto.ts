@@ -1,11 +1,29 @@
 import { PHOTO_ENCODINGS } from '../constants/photoVariants';
 import type { EncodedImage } from '../device/imageProcessor';
+import type { PickedPhoto } from '../device/photoPicker';
 import { parseExifDateTime } from '../domain/exifDate';
-import { getPhotoFile } from '../domain/photoFiles';
+import { getPhotoFile, getSourceFile } from '../domain/photoFiles';
 import type { PhotoInput, PhotoVariant } from '../types/photo';
 import type { PendingPhoto } from '../types/recordDraft';
 import { deletePhotoFiles } from './deletePhotoFiles';
 import type { AppDependencies } from './dependencies';
+
+/**
+ * Moves picked photos into permanent storage before their import. An import fails mostly on a full
+ * disk, which is also when the system purges the cache.
+ */
+export function storePendingPhotos(
+  { idGenerator, photoPicker }: AppDependencies,
+  photos: readonly PickedPhoto[],
+): Promise<PendingPhoto[]> {
+  return Promise.all(
+    photos.map(async (photo) => {
+      const fileName = idGenerator.generateId();
+      await photoPicker.movePhoto(photo, getSourceFile(fileName));
+      return { fileName, exifDateTime: photo.exifDateTime };
+    }),
+  );
+}
 
 /** Writes the three variants of `source`, or none if it rejects. `source` is left in place. */
 export async function importPhoto(
@@ -21,7 +39,7 @@ export async function importPhoto(
   }
 
   try {
-    const full = await encodeVariant(source.uri, 'full');
+    const full = await encodeVariant(fileStore.resolveUri(getSourceFile(source.fileName)), 'full');
     // The source may have 50 megapixels, so it is decoded only once.
     const fullUri = fileStore.resolveUri(getPhotoFile(fileName, 'full'));
     const standard = await encodeVariant(fullUri, 'standard');
@@ -41,10 +59,12 @@ export async function importPhoto(
   }
 }
 
-/** Never rejects: the next launch clears the picker's cache if a copy remains. */
+/** Never rejects: the cleanup at the next launch deletes a file that remains. */
 export async function discardPendingPhotos(
-  { photoPicker }: AppDependencies,
+  { fileStore }: AppDependencies,
   photos: readonly PendingPhoto[],
 ): Promise<void> {
-  await Promise.allSettled(photos.map((photo) => photoPicker.discardPhoto(photo)));
+  await Promise.allSettled(
+    photos.map(({ fileName }) => fileStore.deleteFile(getSourceFile(fileName))),
+  );
 }

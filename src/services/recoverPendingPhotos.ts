@@ -5,7 +5,7 @@ import { addImportedPhoto, addPendingPhotos } from '../domain/draftPhotos';
 import type { PendingPhoto, RecordDraft } from '../types/recordDraft';
 import type { AppDependencies } from './dependencies';
 import { storeDraft } from './drafts';
-import { discardPendingPhotos, importPhoto } from './importPhoto';
+import { discardPendingPhotos, importPhoto, storePendingPhotos } from './importPhoto';
 
 const recoveryLock = new Mutex();
 
@@ -34,20 +34,11 @@ async function addToLatestDraft(
 export function recoverPendingPhotos(dependencies: AppDependencies): Promise<boolean> {
   return recoveryLock.runExclusive(async () => {
     const photos = await dependencies.photoPicker.getPendingPhotos();
-    if (photos.length > 0) await addToLatestDraft(dependencies, photos);
+    if (photos.length > 0) {
+      await addToLatestDraft(dependencies, await storePendingPhotos(dependencies, photos));
+    }
     return photos.length > 0;
   });
-}
-
-/** Leaves the caches alone while a draft may have a pending photo, whose only copy is in them. */
-export async function clearUnusedModuleCaches({
-  database,
-  fileStore,
-}: AppDependencies): Promise<void> {
-  const entries = await database.read(readDrafts);
-  if (entries.every(({ draft }) => draft?.pendingPhotos.length === 0)) {
-    await fileStore.clearModuleCaches();
-  }
 }
 
 /** A form that read its draft during the recovery would overwrite the recovered photos. */

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { t } from '../i18n';
 import { deleteUnreferencedPhotos } from '../services/deleteUnreferencedPhotos';
 import type { AppDependencies } from '../services/dependencies';
-import { clearUnusedModuleCaches, recoverPendingPhotos } from '../services/recoverPendingPhotos';
+import { recoverPendingPhotos } from '../services/recoverPendingPhotos';
 import { useDependencies } from './dependencies';
 import { showMessage } from './dialog';
 import { refreshDrafts } from './drafts';
@@ -36,7 +36,7 @@ export function usePhotoMaintenance(): void {
     const launchedAt = dependencies.clock.getCurrentTime();
     const recovery = recoverAndNotify(dependencies).then(() => refreshDrafts(queryClient));
     // The caches are not delayed: a pick or a PDF that the user starts will write to them.
-    recovery.then(() => clearUnusedModuleCaches(dependencies)).catch(logCleanupFailure);
+    recovery.then(() => dependencies.fileStore.clearModuleCaches()).catch(logCleanupFailure);
 
     const timer = setTimeout(() => {
       recovery

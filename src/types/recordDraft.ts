@@ -3,9 +3,10 @@ import type { PhotoInput } from './photo';
 import type { SkinCondition, SymptomLevel } from './record';
 import type { ZonedTime } from './time';
 
-/** The picker's temporary copy of a photo that has not been imported yet. */
+/** A picked photo that has not been imported yet. */
 export interface PendingPhoto {
-  uri: string;
+  /** The relative name of its source file, without the suffix. */
+  fileName: string;
   exifDateTime: string | null;
 }
 

@@ -1,5 +1,5 @@
 import type { PhotoPicker, PhotoPickResult, PickedPhoto } from '../../src/device/photoPicker';
-import type { FakeFileStore } from './fileStore';
+import { getFileKey, type FakeFileStore } from './fileStore';
 import { encodeFakeImage } from './image';
 import { runAsync } from './runAsync';
 
@@ -50,8 +50,12 @@ export function createFakePhotoPicker(fileStore: FakeFileStore): FakePhotoPicker
     pickPhotos: (limit) => runAsync(() => pickSelection(limit)),
     getPendingPhotos: () =>
       runAsync(() => photoPicker.pendingSelection.splice(0).map(createPickedPhoto)),
-    discardPhoto: ({ uri }) =>
+    movePhoto: ({ uri }, destination) =>
       runAsync(() => {
+        const bytes = fileStore.moduleCacheFiles.get(uri);
+        if (!bytes) throw new Error(`No file at uri ${uri}`);
+        // A moved file keeps its modification time, which may be long ago.
+        fileStore.files.set(getFileKey(destination), { bytes, modifiedAt: 0 });
         fileStore.moduleCacheFiles.delete(uri);
       }),
   };

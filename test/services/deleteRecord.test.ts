@@ -5,6 +5,7 @@ import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import {
   addDressingType,
   addDressingUse,
+  addPendingPhoto,
   addPhoto,
   addRecord,
   readStock,
@@ -55,14 +56,14 @@ it('deletes a photo that only the edit draft has', async () => {
   expect(await dependencies.fileStore.listFileNames('photos')).toEqual([]);
 });
 
-it('deletes the picker’s copy of a photo that is pending in the edit draft', async () => {
+it('deletes the source of a photo that is pending in the edit draft', async () => {
   const recordId = await addRecord(dependencies);
-  const pendingPhotos = [dependencies.photoPicker.createPickedPhoto()];
+  const pendingPhotos = [await addPendingPhoto(dependencies)];
   await storeDraft(dependencies, { recordId, draft: { ...EMPTY_DRAFT, pendingPhotos } });
 
   await deleteRecord(dependencies, recordId);
 
-  expect(dependencies.fileStore.moduleCacheFiles.size).toBe(0);
+  expect(await dependencies.fileStore.listFileNames('photos')).toEqual([]);
 });
 
 it('keeps the photo files if the commit fails', async () => {

@@ -1,9 +1,7 @@
+import { PHOTO_VARIANTS } from '../../src/constants/photoVariants';
 import { EMPTY_DRAFT } from '../../src/domain/recordDraft';
 import { storeDraft } from '../../src/services/drafts';
-import {
-  clearUnusedModuleCaches,
-  recoverPendingPhotos,
-} from '../../src/services/recoverPendingPhotos';
+import { recoverPendingPhotos } from '../../src/services/recoverPendingPhotos';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import { addRecord } from '../support/recordBuilders';
 import { readAllDrafts } from '../support/recordForm';
@@ -36,6 +34,7 @@ it('deletes the picker’s copy of an imported photo, which may hold GPS tags', 
   await recoverPendingPhotos(dependencies);
 
   expect(dependencies.fileStore.moduleCacheFiles.size).toBe(0);
+  expect(await dependencies.fileStore.listFileNames('photos')).toHaveLength(PHOTO_VARIANTS.length);
 });
 
 it('leaves the photo pending, with its source, if the import fails', async () => {
@@ -44,16 +43,7 @@ it('leaves the photo pending, with its source, if the import fails', async () =>
   dependencies.fileStore.availableBytes = 0;
 
   await expect(recoverPendingPhotos(dependencies)).rejects.toThrow('No space');
-  await clearUnusedModuleCaches(dependencies);
 
   expect(await readAllDrafts(dependencies)).toMatchObject([{ draft: { pendingPhotos: [{}] } }]);
-  expect(dependencies.fileStore.moduleCacheFiles.size).toBe(1);
-});
-
-it('clears the module caches when no draft has a pending photo', async () => {
-  dependencies.photoPicker.createPickedPhoto();
-
-  await clearUnusedModuleCaches(dependencies);
-
-  expect(dependencies.fileStore.moduleCacheFiles.size).toBe(0);
+  expect(await dependencies.fileStore.listFileNames('photos')).toHaveLength(1);
 });

@@ -8,11 +8,14 @@ import { readRecord } from '../../src/database/records';
 import { getPhotoFile } from '../../src/domain/photoFiles';
 import { resolveWallTime, toZonedTime } from '../../src/domain/time';
 import type { AppDependencies } from '../../src/services/dependencies';
+import { storePendingPhotos } from '../../src/services/importPhoto';
 import { saveRecord, type SaveRecordResult } from '../../src/services/saveRecord';
 import type { DressingType } from '../../src/types/dressing';
 import type { PhotoInput } from '../../src/types/photo';
 import type { CareRecord, RecordInput } from '../../src/types/record';
 import type { LocalDate, ZonedTime } from '../../src/types/time';
+import type { FakeDependencies } from '../fakes';
+import type { PhotoDescription } from '../fakes/photoPicker';
 
 /** Returns the instant at which the clock's time zone shows `time` (`HH:mm`) on `localDate`. */
 export function buildZonedTime(
@@ -91,6 +94,16 @@ export async function addPhoto(
     await fileStore.writeBytes(file, new Uint8Array(photo.bytes[variant]));
   }
   return photo;
+}
+
+/** Stores a picked photo that has not been imported. */
+export async function addPendingPhoto(
+  dependencies: FakeDependencies,
+  description?: PhotoDescription,
+) {
+  const pickedPhoto = dependencies.photoPicker.createPickedPhoto(description);
+  const [pendingPhoto] = await storePendingPhotos(dependencies, [pickedPhoto]);
+  return pendingPhoto;
 }
 
 /** Stores a type, by default `ガーゼ` with no size and a stock of 10, and returns its id. */

@@ -11,7 +11,7 @@ import {
 
 import type { PhotoPicker, PhotoPickResult, PickedPhoto } from '../photoPicker';
 import { detectDiskFull } from './diskSpace';
-import { deleteIfPresent, runAsPromise } from './storage';
+import { moveIntoStorage, prepareDestination } from './storage';
 
 // With quality 1 the picker copies the file instead of decoding and compressing it.
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1, exif: true };
@@ -69,9 +69,11 @@ export const photoPicker: PhotoPicker = {
     return result.canceled ? [] : result.assets.map(toPickedPhoto);
   },
 
-  discardPhoto: ({ uri }) =>
-    runAsPromise(() => {
+  movePhoto: ({ uri }, destination) =>
+    detectDiskFull(() =>
       // For an unknown media type Android returns the content:// URI of the user's original.
-      if (uri.startsWith('file://')) deleteIfPresent(new File(uri));
-    }),
+      uri.startsWith('file://')
+        ? moveIntoStorage(new File(uri), destination)
+        : new File(uri).copy(prepareDestination(destination)),
+    ),
 };

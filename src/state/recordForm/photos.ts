@@ -1,7 +1,7 @@
 import { addImportedPhoto, addPendingPhotos, countFreePhotoSlots } from '../../domain/draftPhotos';
 import { isDiskFullError } from '../../domain/errors';
 import { releasePhotos } from '../../services/drafts';
-import { discardPendingPhotos, importPhoto } from '../../services/importPhoto';
+import { discardPendingPhotos, importPhoto, storePendingPhotos } from '../../services/importPhoto';
 import type { PhotoInput } from '../../types/photo';
 import { autosaveDraft, updateDraft, writeDraft, type RecordForm } from './form';
 
@@ -37,7 +37,8 @@ async function pickPhotos(form: RecordForm, source: PhotoSource): Promise<void> 
       : dependencies.photoPicker.pickPhotos(countFreePhotoSlots(store.getState().draft)));
     if (result.status === 'denied') store.setState({ photoProblem: 'denied' });
     if (result.status === 'picked') {
-      store.setState(({ draft }) => ({ draft: addPendingPhotos(draft, result.photos) }));
+      const photos = await storePendingPhotos(dependencies, result.photos);
+      store.setState(({ draft }) => ({ draft: addPendingPhotos(draft, photos) }));
     }
   } finally {
     store.setState({ isPickerOpen: false });

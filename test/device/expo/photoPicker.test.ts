@@ -2,7 +2,13 @@ import * as ImagePicker from 'expo-image-picker';
 
 import { photoPicker } from '../../../src/device/expo/photoPicker';
 import { DiskFullError } from '../../../src/domain/errors';
-import { addFile, CACHE_URI, listFileUris, resetFileSystem } from './expoFileSystemMock';
+import {
+  addFile,
+  CACHE_URI,
+  DOCUMENT_URI,
+  listFileUris,
+  resetFileSystem,
+} from './expoFileSystemMock';
 
 jest.mock('expo-file-system', () => jest.requireActual('./expoFileSystemMock'));
 jest.mock('expo-image-picker', () => ({
@@ -132,21 +138,24 @@ describe('getPendingPhotos', () => {
   });
 });
 
-describe('discardPhoto', () => {
-  test("deletes the picker's copy", async () => {
+describe('movePhoto', () => {
+  const DESTINATION = { directory: 'photos', name: 'b.jpg' } as const;
+  const DESTINATION_URI = `${DOCUMENT_URI}photos/b.jpg`;
+
+  test("moves the picker's copy out of the cache", async () => {
     addFile(URI);
 
-    await photoPicker.discardPhoto(PHOTO);
+    await photoPicker.movePhoto(PHOTO, DESTINATION);
 
-    expect(listFileUris()).toEqual([]);
+    expect(listFileUris()).toEqual([DESTINATION_URI]);
   });
 
   test("keeps the user's original behind a content URI", async () => {
     const uri = 'content://media/picker/1';
     addFile(uri);
 
-    await photoPicker.discardPhoto({ uri, exifDateTime: null });
+    await photoPicker.movePhoto({ uri, exifDateTime: null }, DESTINATION);
 
-    expect(listFileUris()).toEqual([uri]);
+    expect(listFileUris()).toEqual([uri, DESTINATION_URI]);
   });
 });
