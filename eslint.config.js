@@ -96,6 +96,11 @@ module.exports = defineConfig([
         ...[...NETWORK_GLOBALS, 'downloadFileAsync', 'createDownloadTask', 'createUploadTask'].map(
           (property) => ({ property, message: NETWORK_MESSAGE }),
         ),
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use navigate: push repeats on a double tap.',
+        },
         { property: 'toSorted', message: HERMES_MESSAGE },
         { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
         { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },

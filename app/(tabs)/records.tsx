@@ -47,7 +47,7 @@ export default function RecordListScreen(): ReactElement {
         label={t('records.list.siteHistory')}
         description={t('records.list.siteHistoryDescription')}
         icon="body-outline"
-        onPress={() => router.push('/sites')}
+        onPress={() => router.navigate('/sites')}
       />
       <RecordFilterBar filter={filter} />
       {rows.length === 0 && (
@@ -68,7 +68,7 @@ export default function RecordListScreen(): ReactElement {
           label={t('records.list.share')}
           variant="pill"
           icon="share-outline"
-          onPress={() => router.push('/share')}
+          onPress={() => router.navigate('/share')}
         />
       }
       floatingAction={

@@ -25,7 +25,7 @@ describe('parseDoseForm', () => {
   test('names the limit and the length of a note that is too long', () => {
     expect(parseDoseForm({ givenAt: NOW, note: 'あ'.repeat(201) }, NOW_MS)).toEqual({
       isValid: false,
-      messages: { note: 'メモは200文字までです。いま201文字あります。' },
+      messages: { note: 'メモは200文字までです。いま201文字です。' },
     });
   });
 });

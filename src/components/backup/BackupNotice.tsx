@@ -40,7 +40,7 @@ export function BackupNotice(): ReactNode {
         <Button
           label={t('backup.notice.open')}
           variant="secondary"
-          onPress={() => router.push('/backup')}
+          onPress={() => router.navigate('/backup')}
         />
         <Button label={t('backup.notice.dismiss')} variant="link" onPress={dismissNotice} />
       </ButtonRow>

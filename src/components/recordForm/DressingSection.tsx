@@ -66,7 +66,7 @@ export function DressingSection({ form, error }: FormSectionProps): ReactElement
           label={t('recordForm.dressings.add')}
           description={t('recordForm.dressings.emptyMessage')}
           icon="layers-outline"
-          onPress={() => router.push('/dressing-form')}
+          onPress={() => router.navigate('/dressing-form')}
         />
       )}
       {types && types.length > 0 && (

@@ -31,7 +31,7 @@ export function EarlierPhotos({ form }: { form: RecordForm }): ReactNode {
       label={t('recordForm.photos.earlier', { sites: formatBodySites(bodySites) })}
       description={formatDateWithWeekday(photo.takenAt.localDate, today)}
       leading={<PhotoTile photo={photo} hasCaption={false} style={styles.tile} />}
-      onPress={() => router.push(`/photo/${photo.id}`)}
+      onPress={() => router.navigate(`/photo/${photo.id}`)}
     />
   ));
 }

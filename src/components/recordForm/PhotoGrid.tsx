@@ -28,7 +28,7 @@ export function PhotoGrid({ photos }: { photos: readonly PhotoInput[] }): ReactN
             key={photo.fileName}
             label={t('records.photo.numbered', { number: index + 1 })}
             hint={remarks}
-            onPress={() => router.push({ pathname: '/record-form/photo', params: { index } })}
+            onPress={() => router.navigate({ pathname: '/record-form/photo', params: { index } })}
             titleProps={{ variant: 'captionStrong', isCentered: true }}
             style={styles.cell}
           >

@@ -72,7 +72,7 @@ export function SiteSection({
             label={t('recordForm.sites.openPicker')}
             variant="secondary"
             icon="body-outline"
-            onPress={() => router.push('/record-form/sites')}
+            onPress={() => router.navigate('/record-form/sites')}
           />
         </View>
       </Card>

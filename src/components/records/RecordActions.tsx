@@ -55,7 +55,7 @@ export function RecordActions({ record }: { record: CareRecord }): ReactElement 
         label={t('common.edit')}
         size="large"
         icon="create-outline"
-        onPress={() => router.push(`/record-form?recordId=${record.id}`)}
+        onPress={() => router.navigate(`/record-form?recordId=${record.id}`)}
       />
     </ButtonRow>
   );

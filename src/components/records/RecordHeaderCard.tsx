@@ -56,7 +56,7 @@ export function RecordHeaderCard({ record }: { record: CareRecord }): ReactEleme
           key={site}
           label={t('siteHistory.title', { site: t(`body.sites.${site}`) })}
           icon="analytics-outline"
-          onPress={() => router.push(`/sites/${site}`)}
+          onPress={() => router.navigate(`/sites/${site}`)}
         />
       ))}
     </Card>

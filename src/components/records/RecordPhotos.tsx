@@ -40,7 +40,7 @@ export function RecordPhotos({ record }: { record: CareRecord }): ReactElement {
             photo={photo}
             label={t('records.photo.numbered', { number: index + 1 })}
             caption={formatCaption(photo)}
-            onPress={() => router.push(`/photo/${photo.id}`)}
+            onPress={() => router.navigate(`/photo/${photo.id}`)}
             style={[styles.photo, { width }]}
           />
         ))}

@@ -30,7 +30,7 @@ export function RecordRow({
     <Control
       label={label}
       hint={`${sites} ${t('symptoms.pain', { level: record.painLevel })} ${record.note}`}
-      onPress={() => router.push(`/record/${record.id}`)}
+      onPress={() => router.navigate(`/record/${record.id}`)}
       titleProps={{ variant: 'bodyStrong' }}
       style={[cardStyle, styles.row]}
     >

@@ -42,7 +42,7 @@ export function ComparedPhoto({
       ]
         .filter(Boolean)
         .join(' ')}
-      onPress={() => router.push(`/photo/${photo.id}?site=${bodySite}`)}
+      onPress={() => router.navigate(`/photo/${photo.id}?site=${bodySite}`)}
       titleProps={{ variant: 'captionStrong', color: 'accent', maxFontSizeMultiplier: 1.4 }}
       style={styles.side}
     >

@@ -67,7 +67,7 @@ export function PhotoComparisonSection({
   function openPicker(slot: ComparisonSlot): void {
     // The photos may have swapped sides to stay in date order, so store what is on screen.
     updateComparison(bodySite, { older: older.id, newer: newer.id });
-    router.push(`/sites/${bodySite}/pick-photo?slot=${slot}`);
+    router.navigate(`/sites/${bodySite}/pick-photo?slot=${slot}`);
   }
 
   const dayCount = Math.abs(countDaysBetween(older.takenAt.localDate, newer.takenAt.localDate));

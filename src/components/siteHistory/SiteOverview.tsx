@@ -24,7 +24,7 @@ export function SiteOverview({ summaries }: { summaries: SiteSummary[] }): React
   );
 
   function openSite(site: BodySite): void {
-    if (fillBySite.has(site)) router.push(`/sites/${site}`);
+    if (fillBySite.has(site)) router.navigate(`/sites/${site}`);
   }
 
   return (

@@ -46,7 +46,7 @@ export function SiteTimeline({
     <Timeline
       rows={rows}
       query={isShowingPhotos ? photoQuery : recordQuery}
-      onPhotoPress={(photo) => router.push(`/photo/${photo.id}?site=${bodySite}`)}
+      onPhotoPress={(photo) => router.navigate(`/photo/${photo.id}?site=${bodySite}`)}
       header={
         <>
           <SiteFiguresCard figures={figures} />

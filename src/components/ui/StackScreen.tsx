@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
   },
   title: { flexGrow: 1 },
-  // As wide as 戻る, which centres the title. It gives way first when the title needs the room.
-  spacer: { width: 83, flexShrink: 1000 },
+  // As wide as 戻る, which centres the title. It takes only the room that the title leaves.
+  spacer: { maxWidth: 83, flexGrow: 1000 },
 });

@@ -60,7 +60,7 @@ export const common = {
   },
   validation: {
     required: '{{field}}を入力してください。',
-    tooLong: '{{field}}は{{limit}}文字までです。いま{{length}}文字あります。',
+    tooLong: '{{field}}は{{limit}}文字までです。いま{{length}}文字です。',
     integerRange: '{{field}}は{{minimum}}から{{maximum}}までの整数を、数字だけで入力してください。',
     email: 'メールアドレスの形になっていません。doctor@example.com のように入力してください。',
     future: 'これから先の日時は記録できません。いまより前の日時にしてください。',
