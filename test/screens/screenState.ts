@@ -20,6 +20,13 @@ const STATES_DIRECTORY = path.join(__dirname, 'states');
 /** A toast lasts at least this long. */
 const LONG_TIMER_MS = 2500;
 
+/** Returns steps that press each named control in turn. */
+export function pressControls(...names: string[]): (app: PreviewApp) => Promise<void> {
+  return async (app) => {
+    for (const name of names) await app.pressControl(name);
+  };
+}
+
 /** Returns the `states` that the files in `states/` export. */
 export function listScreenStates(): ScreenState[] {
   const loadModule = createRequire(__filename);

@@ -1,5 +1,4 @@
-import type { PreviewApp } from '../../browser/app';
-import type { ScreenState } from '../screenState';
+import { pressControls, type ScreenState } from '../screenState';
 
 const FOAM = 'フォーム材 10×10cm';
 const LONGEST_NAME =
@@ -32,12 +31,6 @@ const LIST = { scenario: 'onboarded', path: '/dressings', sql: STOCK_SQL } as co
 const RECOUNT = { ...LIST, path: '/dressings?recount=1' };
 const NEW_FORM = { ...LIST, path: '/dressing-form' };
 const EDIT_FORM = { ...LIST, path: '/dressing-form?id=1' };
-
-function pressControls(...names: string[]): (app: PreviewApp) => Promise<void> {
-  return async (app) => {
-    for (const name of names) await app.pressControl(name);
-  };
-}
 
 export const states: ScreenState[] = [
   { name: 'dressings', scenario: 'sample', path: '/dressings' },

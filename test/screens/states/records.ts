@@ -1,14 +1,7 @@
-import type { PreviewApp } from '../../browser/app';
-import type { ScreenState } from '../screenState';
+import { pressControls, type ScreenState } from '../screenState';
 
 const LATEST_RECORD = '(SELECT max(id) FROM records)';
 const LIST = { scenario: 'sample', path: '/records' } as const;
-
-function pressControls(...names: string[]) {
-  return async (app: PreviewApp) => {
-    for (const name of names) await app.pressControl(name);
-  };
-}
 
 const openDetail = pressControls('1月10日 20:15');
 
