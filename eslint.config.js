@@ -41,7 +41,7 @@ const RESTRICTED_IMPORTS = [
   { name: 'expo/fetch', message: NETWORK_MESSAGE },
   {
     name: 'expo-file-system/legacy',
-    allowImportNames: ['deleteAsync', 'readDirectoryAsync'],
+    allowImportNames: ['copyAsync', 'deleteAsync', 'readDirectoryAsync'],
     message: NETWORK_MESSAGE,
   },
   { name: 'date-fns', message: 'Import each function from its subpath to keep the bundle small.' },

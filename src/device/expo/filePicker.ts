@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import type { StoredFile } from '../../types/file';
@@ -11,8 +12,9 @@ async function importFile(pickedFile: File, destination: StoredFile): Promise<vo
     // iOS hands over a private copy. A second one could take several more gigabytes.
     await moveIntoStorage(pickedFile, destination);
   } else {
-    // Android hands over the user's own document, which a move would delete. The copy is streamed.
-    await pickedFile.copy(prepareDestination(destination), { overwrite: true });
+    // Android hands over the user's own document, which a move would delete. `File.copy` stops at
+    // the descriptor's size, which is 0 if the document's provider streams it through a pipe.
+    await copyAsync({ from: pickedFile.uri, to: prepareDestination(destination).uri });
   }
 }
 

@@ -8,6 +8,8 @@ export const MODIFIED_AT = 1_800_000_000_000;
 /** File contents by URI. */
 export const files = new Map<string, Uint8Array>();
 export const directories = new Set<string>();
+/** Android documents that their provider streams. `File.copy` reads 0 bytes from them. */
+export const pipeUris = new Set<string>();
 export const openHandles = new Set<object>();
 
 export const FileMode = { ReadOnly: 'r' };
@@ -97,7 +99,7 @@ export class File {
   async copy(destination: File, { overwrite = false } = {}): Promise<void> {
     if (destination.exists && !overwrite) throw new Error(`${destination.uri} already exists`);
     if (!destination.parentDirectory.exists) throw new Error('The destination does not exist');
-    files.set(destination.uri, this.readContents());
+    files.set(destination.uri, pipeUris.has(this.uri) ? new Uint8Array() : this.readContents());
   }
 
   /** Like the native one, this changes the object's own URI. */
@@ -130,6 +132,10 @@ export async function readDirectoryAsync(uri: string): Promise<string[]> {
     .map((fileUri) => decodeURIComponent(fileUri.slice(uri.length)));
 }
 
+export async function copyAsync({ from, to }: { from: string; to: string }): Promise<void> {
+  new File(to).write(await new File(from).bytes());
+}
+
 export async function deleteAsync(uri: string, { idempotent = false } = {}): Promise<void> {
   const directory = new Directory(uri);
   if (directory.exists || !idempotent) directory.delete();
@@ -148,6 +154,7 @@ export function resetFileSystem(): void {
   jest.restoreAllMocks();
   files.clear();
   directories.clear();
+  pipeUris.clear();
   openHandles.clear();
   Paths.availableDiskSpace = 64_000_000_000;
 }

@@ -2,6 +2,7 @@ import { filePicker } from '../../../src/device/expo/filePicker';
 import { addFile, CACHE_URI, File, listFileUris, resetFileSystem } from './expoFileSystemMock';
 
 jest.mock('expo-file-system', () => jest.requireActual('./expoFileSystemMock'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./expoFileSystemMock'));
 
 const DESTINATION = { directory: 'temporary', name: 'restore.db' } as const;
 
