@@ -26,6 +26,8 @@ const BASE_STYLES = `
 * { margin: 0; padding: 0; box-sizing: border-box; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { font: 9.5pt/1.5 ${SANS_SERIF}; color: ${COLORS.text}; overflow-wrap: anywhere; }
+/* Rounding of the page width clips the last pixel at the right edge. */
+body { padding-right: 1pt; }
 h1, h2 { font-family: ${SERIF}; font-weight: 600; }
 h2 { display: flex; justify-content: space-between; align-items: baseline; padding: 13pt 0 5pt; font-size: 12.5pt; }
 small, figcaption, th, dt, .footnote { font: 8pt/1.5 ${SANS_SERIF}; color: ${COLORS.textSecondary}; }
