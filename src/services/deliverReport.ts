@@ -1,13 +1,13 @@
 import type { MailDraft } from '../device/mailComposer';
-import type { HandOffResult } from '../device/shareSheet';
 import { DeliveryError } from '../domain/shareErrors';
 import { formatPeriod } from '../domain/sharePeriod';
 import { t } from '../i18n';
 import type { StoredFile } from '../types/file';
 import type { ReportPart } from '../types/report';
 import type { DeliveryStatus, ShareRequest } from '../types/share';
+import type { DeliveredStep } from '../types/shareStep';
 import type { AppDependencies } from './dependencies';
-import { handOffFile, moveToExports } from './exportFiles';
+import { discardFile, moveToExports, shareExportedFile } from './exportFiles';
 
 interface Delivery {
   request: ShareRequest;
@@ -15,7 +15,7 @@ interface Delivery {
   file: StoredFile;
 }
 
-type DeliveryResult = HandOffResult & { status: DeliveryStatus };
+type DeliveryResult = Pick<DeliveredStep, 'status' | 'deletableFile'>;
 
 /** ASCII only, because some mail systems corrupt a Japanese attachment name. */
 function formatBaseName({ request, part: { partNumber, partCount } }: Delivery): string {
@@ -36,12 +36,12 @@ function createMailDraft({ request, part: { partNumber, partCount }, file }: Del
 }
 
 async function openShareSheet(
-  { shareSheet }: AppDependencies,
+  dependencies: AppDependencies,
   file: StoredFile,
   status: DeliveryStatus,
 ): Promise<DeliveryResult> {
   try {
-    return { ...(await shareSheet.shareFile(file, 'pdf')), status };
+    return { status, deletableFile: await shareExportedFile(dependencies, file, 'pdf') };
   } catch (error) {
     throw new DeliveryError(`shareFile rejected for ${file.name}`, { cause: error });
   }
@@ -49,13 +49,15 @@ async function openShareSheet(
 
 /** Returns null if the device has no mail account or the composer rejects. */
 async function openMailComposer(
-  { mailComposer }: AppDependencies,
+  dependencies: AppDependencies,
   delivery: Delivery,
 ): Promise<DeliveryResult | null> {
+  const { mailComposer } = dependencies;
   try {
     if (!(await mailComposer.isAvailable())) return null;
     const { status, canDeleteFile } = await mailComposer.composeMail(createMailDraft(delivery));
-    return { status: status === 'unknown' ? 'mailOpened' : status, canDeleteFile };
+    if (canDeleteFile) await discardFile(dependencies, delivery.file);
+    return { status: status === 'unknown' ? 'mailOpened' : status, deletableFile: null };
   } catch {
     return null;
   }
@@ -76,13 +78,10 @@ async function openChannel(
 export async function deliverReport(
   dependencies: AppDependencies,
   delivery: Delivery,
-): Promise<DeliveryStatus> {
+): Promise<DeliveryResult> {
   const file = await moveToExports(dependencies, delivery.file, {
     baseName: formatBaseName(delivery),
     extension: 'pdf',
   });
-  const { status } = await handOffFile(dependencies, file, () =>
-    openChannel(dependencies, { ...delivery, file }),
-  );
-  return status;
+  return openChannel(dependencies, { ...delivery, file });
 }

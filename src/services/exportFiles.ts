@@ -1,4 +1,3 @@
-import type { HandOffResult } from '../device/shareSheet';
 import type { StoredFile } from '../types/file';
 import type { AppDependencies } from './dependencies';
 
@@ -33,18 +32,18 @@ export async function moveToExports(
 }
 
 /**
- * Calls `openReceiver`, which passes `file` to the mail composer or the share sheet. Deletes the
- * file if that rejects or the receiver has finished with it; otherwise it expires after 24 hours.
+ * Opens the share sheet on `file`, and deletes the file if that rejects. Returns the file for the
+ * caller to delete at the user's next action, or null if it must stay until it expires. It is not
+ * deleted here: iOS also resolves when one receiver is cancelled and the sheet stays open.
  */
-export async function handOffFile<Result extends HandOffResult>(
+export async function shareExportedFile(
   dependencies: AppDependencies,
   file: StoredFile,
-  openReceiver: () => Promise<Result>,
-): Promise<Result> {
+  type: 'pdf' | 'backup',
+): Promise<StoredFile | null> {
   try {
-    const result = await openReceiver();
-    if (result.canDeleteFile) await discardFile(dependencies, file);
-    return result;
+    const { canDeleteFile } = await dependencies.shareSheet.shareFile(file, type);
+    return canDeleteFile ? file : null;
   } catch (error) {
     await discardFile(dependencies, file);
     throw error;

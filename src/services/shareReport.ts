@@ -33,8 +33,8 @@ export async function sharePart(
     return { kind: 'oversize', job, part, bytes, isRendered: true };
   }
   control.onProgress({ stage: 'opening' });
-  const status = await deliverReport(dependencies, { request, part, file });
-  return { kind: 'delivered', job, part, bytes, status, missingPhotoCount };
+  const result = await deliverReport(dependencies, { request, part, file });
+  return { kind: 'delivered', job, part, bytes, missingPhotoCount, ...result };
 }
 
 /**

@@ -1,3 +1,4 @@
+import type { StoredFile } from './file';
 import type { Report, ReportPart } from './report';
 import type { DeliveryStatus, ShareRequest } from './share';
 import type { Period } from './time';
@@ -35,6 +36,8 @@ export interface DeliveredStep {
   part: ReportPart;
   bytes: number;
   status: DeliveryStatus;
+  /** The PDF, if it is to be deleted when the user leaves this step. */
+  deletableFile: StoredFile | null;
   missingPhotoCount: number;
 }
 

@@ -50,6 +50,17 @@ describe('a small report', () => {
     expect(screen.getByText(title)).toBeOnTheScreen();
   });
 
+  test('is deleted on iOS when the user leaves after the share sheet', async () => {
+    await renderApp({ dependencies, initialUrl: '/records' });
+    await pressControl('記録を共有');
+    await pressControl('ほかの方法で共有');
+
+    await pressControl('戻る');
+
+    expect(dependencies.shareSheet.sharedFiles).toHaveLength(1);
+    expect(listCachedFiles(dependencies)).toEqual([]);
+  });
+
   test('can go to the share sheet after the mail was cancelled', async () => {
     dependencies.mailComposer.userAction = 'cancelled';
     await sendMail();

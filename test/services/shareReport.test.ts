@@ -79,14 +79,17 @@ describe('sharing a small report', () => {
     expect(await runShare(dependencies)).toMatchObject({ status: 'sheetOpenedInsteadOfMail' });
   });
 
-  test.each(['mail', 'shareSheet'] as const)(
-    'deletes the file after %s on iOS',
-    async (channel) => {
-      await runShare(dependencies, { channel });
+  test('deletes the file after mail on iOS', async () => {
+    await runShare(dependencies, { channel: 'mail' });
 
-      expect(listCachedFiles(dependencies)).toEqual([]);
-    },
-  );
+    expect(listCachedFiles(dependencies)).toEqual([]);
+  });
+
+  test('keeps the file after the share sheet resolves on iOS, where it may still be open', async () => {
+    await runShare(dependencies, { channel: 'shareSheet' });
+
+    expect(listCachedFiles(dependencies)).toEqual([`exports/${BASE_NAME}.pdf`]);
+  });
 
   test('deletes the file if the share sheet rejects', async () => {
     dependencies.shareSheet.error = new Error('Cannot present');

@@ -4,6 +4,7 @@ import { isDiskFullError } from '../../domain/errors';
 import { DeliveryError, RenderTimeoutError, ShareCancelledError } from '../../domain/shareErrors';
 import { t } from '../../i18n';
 import type { BuildControl } from '../../services/buildReportPdf';
+import { discardFile } from '../../services/exportFiles';
 import { sharePart, shareReport, type PartRequest } from '../../services/shareReport';
 import type { ShareProgress, ShareRequest } from '../../types/share';
 import type { ShareStep } from '../../types/shareStep';
@@ -46,6 +47,11 @@ export function useShareFlow(): ShareFlow {
   const controllerRef = useRef<AbortController | null>(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const deletableFile = step?.kind === 'delivered' ? step.deletableFile : null;
+  useEffect(() => {
+    if (deletableFile) return () => void discardFile(dependencies, deletableFile);
+  }, [dependencies, deletableFile]);
 
   const [runTask] = useAction(
     async (task: (control: BuildControl) => Promise<ShareStep | null>) => {
