@@ -2,7 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { computeSpaceShortfall, formatStorageSize } from '../../domain/backupSize';
+import {
+  computeSpaceShortfall,
+  formatStorageSize,
+  splitStorageSize,
+} from '../../domain/backupSize';
 import { estimateBackup } from '../../services/backup/createBackup';
 import { useServiceQuery } from '../../state/queries';
 import { useSettings } from '../../state/settings';
@@ -14,7 +18,7 @@ import { QueryContent } from '../ui/QueryContent';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Section } from '../ui/Section';
 import { BackupDateCard } from './BackupDateCard';
-import { FileSizeCard } from './FileSizeCard';
+import { FileSizeCard } from '../ui/FileSizeCard';
 import { UnencryptedWarning } from './UnencryptedWarning';
 
 /** The last backup, what a new one would hold, and the link to restore. */
@@ -49,7 +53,11 @@ export function BackupOverview(): ReactElement {
                 size: formatStorageSize(availableBytes),
               })}
             >
-              <FileSizeCard caption={t('backup.overview.estimate')} bytes={bytes} counts={counts} />
+              <FileSizeCard
+                caption={t('backup.overview.estimate')}
+                size={splitStorageSize(bytes)}
+                counts={counts}
+              />
               <UnencryptedWarning />
             </Section>
             <Section title={t('backup.overview.restoreSection')}>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { splitStorageSize } from '../../domain/backupSize';
 import type { Backup } from '../../types/backup';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollContent } from '../ui/ScrollContent';
-import { FileSizeCard } from './FileSizeCard';
+import { FileSizeCard } from '../ui/FileSizeCard';
 import { MissingPhotosNotice } from './MissingPhotosNotice';
 import { UnencryptedWarning } from './UnencryptedWarning';
 
@@ -24,7 +25,11 @@ export function BackupResult({ stepName, backup }: BackupResultProps): ReactElem
         title={t(`backup.${stepName}.title`)}
         message={t(`backup.${stepName}.message`)}
       />
-      <FileSizeCard caption={t('backup.size')} bytes={backup.bytes} counts={backup.counts} />
+      <FileSizeCard
+        caption={t('backup.size')}
+        size={splitStorageSize(backup.bytes)}
+        counts={backup.counts}
+      />
       {isReady && <MissingPhotosNotice photoCount={backup.missingPhotoCount} operation="backup" />}
       {isReady && <UnencryptedWarning />}
     </ScrollContent>

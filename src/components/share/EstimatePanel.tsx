@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_MAIL_BYTES } from '../../constants/share';
+import { formatMegabytes } from '../../domain/reportSize';
 import type { Compression, ShareEstimate } from '../../types/share';
 import { Banner } from '../ui/Banner';
-import { EstimateCard } from './EstimateCard';
+import { FileSizeCard } from '../ui/FileSizeCard';
 
 interface EstimatePanelProps {
   estimate: ShareEstimate;
@@ -26,7 +27,11 @@ export function EstimatePanel({ estimate, compression }: EstimatePanelProps): Re
   }
   return (
     <>
-      <EstimateCard estimate={estimate} />
+      <FileSizeCard
+        caption={t('share.estimate.title')}
+        size={{ value: formatMegabytes(estimate.bytes), unit: t('share.megabytes') }}
+        counts={{ records: estimate.recordCount, photos: estimate.photoCount }}
+      />
       {estimate.bytes > MAX_MAIL_BYTES && (
         <Banner
           title={t('share.estimate.oversizeTitle')}

@@ -11,7 +11,7 @@ import { ScrollContent } from '../ui/ScrollContent';
 import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SwitchRow } from '../ui/SwitchRow';
-import { EstimateCard } from './EstimateCard';
+import { FileSizeCard } from '../ui/FileSizeCard';
 import { EstimatePanel } from './EstimatePanel';
 import { PeriodSection } from './PeriodSection';
 import { RecipientField } from './RecipientField';
@@ -58,7 +58,10 @@ export function ShareFields({ form }: { form: ShareForm }): ReactElement {
             </Section>
           )}
           {form.periodError ? (
-            <EstimateCard estimate={null} />
+            <FileSizeCard
+              caption={t('share.estimate.title')}
+              size={{ value: t('share.estimate.unknown') }}
+            />
           ) : (
             <EstimatePanel estimate={estimate} compression={options.compression} />
           )}

@@ -21,8 +21,6 @@ export const backup = {
     restoreHint: '保存したファイルから記録を戻します',
   },
   size: '大きさ',
-  recordTotal: '記録 {{total}}件',
-  photoTotal: '写真 {{total}}枚',
   spaceShortfall: 'あと{{size}}の空きが必要です。使っていないアプリや動画を整理してください。',
   unencrypted: {
     title: 'ファイルは暗号化されません',

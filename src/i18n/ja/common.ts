@@ -23,6 +23,8 @@ export const common = {
   loading: '読み込んでいます',
   listSeparator: '・',
   units: { records: '件', photos: '枚', times: '回', days: '日' },
+  recordTotal: '記録 {{total}}件',
+  photoTotal: '写真 {{total}}枚',
   dressingUnits: { sheet: '枚', roll: '巻', tube: '本', piece: '個' },
   date: {
     today: '今日',

@@ -24,8 +24,6 @@ export const share = {
   compression: { title: '写真の圧縮', off: '圧縮なし', standard: '標準', strong: '強め' },
   estimate: {
     title: 'PDFの大きさ（めやす）',
-    records: '記録 {{records}}件',
-    photos: '写真 {{photos}}枚',
     unknown: '—',
     oversizeTitle: '10MBを超えると、メールで届かないことがあります',
     oversize: '圧縮を「強め」にするか、写真を外すと小さくなります。分けて送ることもできます。',

@@ -5,16 +5,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { formatInteger } from '../../domain/labels';
-import { formatMegabytes } from '../../domain/reportSize';
 import { useColors } from '../../state/theme';
-import type { ShareEstimate } from '../../types/share';
-import { AppText } from '../ui/AppText';
-import { useCardStyle } from '../ui/Card';
-import { Figure } from '../ui/Figure';
-import { IconTile } from '../ui/IconTile';
+import { AppText } from './AppText';
+import { useCardStyle } from './Card';
+import { Figure } from './Figure';
+import { IconTile } from './IconTile';
 
-/** The estimated size with the record and photo counts. `estimate` is null for an invalid period. */
-export function EstimateCard({ estimate }: { estimate: ShareEstimate | null }): ReactElement {
+interface FileSizeCardProps {
+  caption: string;
+  size: { value: string; unit?: string };
+  counts?: { records: number; photos: number };
+}
+
+/** A PDF's or backup's size beside the number of records and photos in it. */
+export function FileSizeCard({ caption, size, counts }: FileSizeCardProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const cardStyle = useCardStyle();
@@ -28,24 +32,20 @@ export function EstimateCard({ estimate }: { estimate: ShareEstimate | null }): 
       style={[cardStyle, styles.card]}
     >
       <IconTile name="document-text-outline" size={48} fill="card" />
-      <View style={styles.content}>
+      <View style={styles.text}>
         <View style={styles.size}>
           <AppText variant="caption" color="textSecondary">
-            {t('share.estimate.title')}
+            {caption}
           </AppText>
-          {estimate ? (
-            <Figure value={formatMegabytes(estimate.bytes)} unit={t('share.megabytes')} />
-          ) : (
-            <Figure value={t('share.estimate.unknown')} color="textSecondary" />
-          )}
+          <Figure {...size} />
         </View>
-        {estimate && (
+        {counts && (
           <View>
             <AppText variant="caption" color="textSecondary">
-              {t('share.estimate.records', { records: formatInteger(estimate.recordCount) })}
+              {t('common.recordTotal', { total: formatInteger(counts.records) })}
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {t('share.estimate.photos', { photos: formatInteger(estimate.photoCount) })}
+              {t('common.photoTotal', { total: formatInteger(counts.photos) })}
             </AppText>
           </View>
         )}
@@ -56,7 +56,7 @@ export function EstimateCard({ estimate }: { estimate: ShareEstimate | null }): 
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
-  content: {
+  text: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
