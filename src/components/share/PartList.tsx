@@ -21,8 +21,8 @@ function PartRow({ part, step }: { part: ReportPart; step: DeliveredStep }): Rea
   const period = isSplit ? getRecordsPeriod(records) : step.job.request.options.period;
   const photoCount = records.reduce((sum, record) => sum + record.photos.length, 0);
   const counts = [
-    t('share.estimate.records', { records: formatInteger(records.length) }),
-    t('share.estimate.photos', { photos: formatInteger(photoCount) }),
+    t('common.recordTotal', { total: formatInteger(records.length) }),
+    t('common.photoTotal', { total: formatInteger(photoCount) }),
   ];
   return (
     <View accessible style={styles.row}>
