@@ -16,6 +16,10 @@ interface DialogOptions<Id extends string> {
   dismissLabel?: string;
 }
 
+interface ConfirmationOptions extends Omit<DialogOptions<string>, 'actions'> {
+  action: Omit<DialogAction<string>, 'id'>;
+}
+
 export interface DialogRequest extends DialogOptions<string> {
   close: (actionId: string | null) => void;
 }
@@ -46,14 +50,21 @@ export async function showMessage(title: string, message: string): Promise<void>
   await showDialog({ title, message, dismissLabel: t('common.close') });
 }
 
+/** Asks a question that has one action. Resolves to false if it was dismissed. */
+export async function askConfirmation({
+  action,
+  ...options
+}: ConfirmationOptions): Promise<boolean> {
+  return (await showDialog({ ...options, actions: [{ id: 'confirm', ...action }] })) !== null;
+}
+
 /** Asks 削除する or キャンセル. */
-export async function confirmDeletion(title: string, message?: string): Promise<boolean> {
-  const actionId = await showDialog({
+export function confirmDeletion(title: string, message?: string): Promise<boolean> {
+  return askConfirmation({
     title,
     message,
-    actions: [{ id: 'delete', label: t('common.confirmDelete'), variant: 'danger' }],
+    action: { label: t('common.confirmDelete'), variant: 'danger' },
   });
-  return actionId === 'delete';
 }
 
 /** Returns the wording for a failed action, which names a full disk if that was the cause. */

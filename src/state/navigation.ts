@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import * as v from 'valibot';
 
 import { t } from '../i18n';
-import { showDialog } from './dialog';
+import { askConfirmation } from './dialog';
 import { useAction } from './useAction';
 
 /** Goes back, or to Home if the screen was opened by a link and has no history. */
@@ -21,14 +21,13 @@ export function useRouteParameters<Schema extends v.GenericSchema>(
   return result.success ? result.output : null;
 }
 
-async function confirmDiscard(): Promise<boolean> {
-  const actionId = await showDialog({
+function confirmDiscard(): Promise<boolean> {
+  return askConfirmation({
     title: t('common.discard.title'),
     message: t('common.discard.message'),
-    actions: [{ id: 'discard', label: t('common.discard.confirm'), variant: 'danger' }],
+    action: { label: t('common.discard.confirm'), variant: 'danger' },
     dismissLabel: t('common.discard.keepEditing'),
   });
-  return actionId === 'discard';
 }
 
 /**

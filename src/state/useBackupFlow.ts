@@ -8,7 +8,7 @@ import { discardFile } from '../services/exportFiles';
 import type { Backup } from '../types/backup';
 import type { StoredFile } from '../types/file';
 import { useDependencies } from './dependencies';
-import { showDialog, showMessage } from './dialog';
+import { askConfirmation, showMessage } from './dialog';
 import { useLeaveGuard } from './navigation';
 import { useUpdateSettings } from './settings';
 import { showToast } from './toast';
@@ -31,14 +31,13 @@ interface BackupFlow {
   denySaved: () => void;
 }
 
-async function confirmLeave(state: 'creating' | 'ready' | 'shared'): Promise<boolean> {
-  const actionId = await showDialog({
+function confirmLeave(state: 'creating' | 'ready' | 'shared'): Promise<boolean> {
+  return askConfirmation({
     title: t(`backup.leave.${state}.title`),
     message: t(`backup.leave.${state}.message`),
-    actions: [{ id: 'leave', label: t(`backup.leave.${state}.confirm`), variant: 'danger' }],
+    action: { label: t(`backup.leave.${state}.confirm`), variant: 'danger' },
     dismissLabel: t('backup.leave.stay'),
   });
-  return actionId === 'leave';
 }
 
 /** Builds a backup, hands it to the share sheet, and counts it once the user says it was saved. */

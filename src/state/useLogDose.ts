@@ -1,18 +1,17 @@
 import { t } from '../i18n';
 import { deleteDose, logDose } from '../services/doses';
 import { useDependencies } from './dependencies';
-import { showDialog, showError } from './dialog';
+import { askConfirmation, showError } from './dialog';
 import { useServiceMutation } from './queries';
 import { showToast } from './toast';
 import { useAction } from './useAction';
 
-async function confirmDuplicate(): Promise<boolean> {
-  const actionId = await showDialog({
+function confirmDuplicate(): Promise<boolean> {
+  return askConfirmation({
     title: t('doses.duplicate.title'),
     message: t('doses.duplicate.message'),
-    actions: [{ id: 'log', label: t('doses.duplicate.confirm') }],
+    action: { label: t('doses.duplicate.confirm') },
   });
-  return actionId === 'log';
 }
 
 /** Returns the press handler of the one-tap dose, with its duplicate question and undo toast. */

@@ -10,7 +10,7 @@ import { prepareRestore } from '../services/backup/prepareRestore';
 import { restoreBackup } from '../services/backup/restoreBackup';
 import type { PreparedRestore } from '../types/backup';
 import { useDependencies } from './dependencies';
-import { showDialog, showMessage } from './dialog';
+import { askConfirmation, showMessage } from './dialog';
 import { useLeaveGuard } from './navigation';
 import { refreshQueries } from './queries';
 import { resetStores } from './stores';
@@ -38,22 +38,20 @@ async function confirmLeave(isReplacing: boolean): Promise<boolean> {
     await showMessage(t('backup.restore.replacingTitle'), t('backup.restore.cannotLeave'));
     return false;
   }
-  const actionId = await showDialog({
+  return askConfirmation({
     title: t('backup.leave.restoring.title'),
     message: t('backup.restore.unchanged'),
-    actions: [{ id: 'leave', label: t('backup.leave.restoring.confirm'), variant: 'danger' }],
+    action: { label: t('backup.leave.restoring.confirm'), variant: 'danger' },
     dismissLabel: t('backup.leave.stay'),
   });
-  return actionId === 'leave';
 }
 
-async function confirmReplacement(): Promise<boolean> {
-  const actionId = await showDialog({
+function confirmReplacement(): Promise<boolean> {
+  return askConfirmation({
     title: t('backup.review.confirmTitle'),
     message: t('backup.review.confirmMessage'),
-    actions: [{ id: 'replace', label: t('backup.review.replace'), variant: 'danger' }],
+    action: { label: t('backup.review.replace'), variant: 'danger' },
   });
-  return actionId === 'replace';
 }
 
 /** Picks and checks a backup, replaces all data on confirmation, and then opens Home. */

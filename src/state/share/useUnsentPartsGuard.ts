@@ -1,6 +1,6 @@
 import { t } from '../../i18n';
 import type { ShareStep } from '../../types/shareStep';
-import { showDialog } from '../dialog';
+import { askConfirmation } from '../dialog';
 import { useLeaveGuard } from '../navigation';
 
 function hasUnsentParts(step: ShareStep | null): boolean {
@@ -9,14 +9,13 @@ function hasUnsentParts(step: ShareStep | null): boolean {
   return !isDelivered || step.part.partNumber < step.part.partCount;
 }
 
-export async function confirmStopSending(): Promise<boolean> {
-  const actionId = await showDialog({
+export function confirmStopSending(): Promise<boolean> {
+  return askConfirmation({
     title: t('share.leave.title'),
     message: t('share.leave.message'),
-    actions: [{ id: 'stop', label: t('share.leave.confirm'), variant: 'danger' }],
+    action: { label: t('share.leave.confirm'), variant: 'danger' },
     dismissLabel: t('share.leave.continue'),
   });
-  return actionId === 'stop';
 }
 
 /** Asks before leaving a split report that is partly sent, because it cannot be resumed. */
