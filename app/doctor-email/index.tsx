@@ -10,11 +10,11 @@ import { ScrollContent } from '../../src/components/ui/ScrollContent';
 import { StackScreen } from '../../src/components/ui/StackScreen';
 import { TextField } from '../../src/components/ui/TextField';
 import { OptionalEmailSchema, parseForm } from '../../src/domain/validation';
-import { useLeaveGuard } from '../../src/state/navigation';
 import { useSettings, useUpdateSettings } from '../../src/state/settings';
 import { showToast } from '../../src/state/toast';
 import { useAction } from '../../src/state/useAction';
 import { useFieldErrors } from '../../src/state/useFieldErrors';
+import { useLeaveGuard } from '../../src/state/useLeaveGuard';
 
 const DoctorEmailFormSchema = v.object({ doctorEmail: OptionalEmailSchema });
 

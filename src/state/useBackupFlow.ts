@@ -9,11 +9,11 @@ import type { Backup } from '../types/backup';
 import type { StoredFile } from '../types/file';
 import { useDependencies } from './dependencies';
 import { askConfirmation, showMessage } from './dialog';
-import { useLeaveGuard } from './navigation';
 import { useUpdateSettings } from './settings';
 import { showToast } from './toast';
 import { useAction } from './useAction';
 import { useCancellableTask, type TaskStatus } from './useCancellableTask';
+import { useLeaveGuard } from './useLeaveGuard';
 
 /** An export expires 24 hours after it was written, and Android needs that time after sharing. */
 const MAX_UNSHARED_AGE_MS = 6 * 60 * MINUTE_MS;

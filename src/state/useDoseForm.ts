@@ -9,12 +9,12 @@ import type { DoseInput } from '../types/dose';
 import type { WallTime } from '../types/time';
 import { useDependencies } from './dependencies';
 import { confirmDeletion } from './dialog';
-import { useLeaveGuard } from './navigation';
 import { useServiceMutation } from './queries';
 import { useToday } from './time';
 import { showToast } from './toast';
 import { useAction } from './useAction';
 import { useFieldErrors, type FieldErrorState } from './useFieldErrors';
+import { useLeaveGuard } from './useLeaveGuard';
 
 interface DoseFormState {
   wallTime: WallTime;

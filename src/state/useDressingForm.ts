@@ -14,11 +14,11 @@ import {
 } from '../services/dressingTypes';
 import type { EditableDressingType } from '../types/dressing';
 import { confirmDeletion } from './dialog';
-import { useLeaveGuard } from './navigation';
 import { useServiceMutation } from './queries';
 import { showToast } from './toast';
 import { useAction } from './useAction';
 import { useFieldErrors, type FieldErrorState } from './useFieldErrors';
+import { useLeaveGuard } from './useLeaveGuard';
 
 type Field = keyof DressingFormValues;
 

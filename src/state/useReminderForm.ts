@@ -6,11 +6,11 @@ import { t } from '../i18n';
 import { removeReminder, saveReminder } from '../services/reminders';
 import type { ReminderInput } from '../types/reminder';
 import { confirmDeletion, showMessage } from './dialog';
-import { useLeaveGuard } from './navigation';
 import { useServiceMutation } from './queries';
 import { showToast } from './toast';
 import { useAction } from './useAction';
 import { useFieldErrors, type FieldErrorState } from './useFieldErrors';
+import { useLeaveGuard } from './useLeaveGuard';
 
 interface ReminderFormState {
   values: ReminderInput;

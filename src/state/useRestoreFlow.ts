@@ -11,12 +11,12 @@ import { restoreBackup } from '../services/backup/restoreBackup';
 import type { PreparedRestore } from '../types/backup';
 import { useDependencies } from './dependencies';
 import { askConfirmation, showMessage } from './dialog';
-import { useLeaveGuard } from './navigation';
 import { refreshQueries } from './queries';
 import { resetStores } from './stores';
 import { showToast } from './toast';
 import { useAction } from './useAction';
 import { useCancellableTask, type TaskStatus } from './useCancellableTask';
+import { useLeaveGuard } from './useLeaveGuard';
 
 type RestoreStep =
   | { name: 'start' }

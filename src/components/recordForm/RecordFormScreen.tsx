@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import { RECORD_FIELDS, type RecordField } from '../../domain/recordForm';
-import { useLeaveGuard } from '../../state/navigation';
 import { confirmLeave } from '../../state/recordForm/confirmLeave';
 import {
   hasDraftChanged,
@@ -11,6 +10,7 @@ import {
 } from '../../state/recordForm/form';
 import { useSaveRecord } from '../../state/recordForm/useSaveRecord';
 import { useFieldErrors } from '../../state/useFieldErrors';
+import { useLeaveGuard } from '../../state/useLeaveGuard';
 import type { BodySite } from '../../types/bodySite';
 import { Card } from '../ui/Card';
 import { FieldError } from '../ui/FieldError';

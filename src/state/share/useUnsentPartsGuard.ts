@@ -1,7 +1,7 @@
 import { t } from '../../i18n';
 import type { ShareStep } from '../../types/shareStep';
 import { askConfirmation } from '../dialog';
-import { useLeaveGuard } from '../navigation';
+import { useLeaveGuard } from '../useLeaveGuard';
 
 function hasUnsentParts(step: ShareStep | null): boolean {
   if (step === null || step.kind === 'missingPhotos' || step.part.partCount === 1) return false;
