@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readDose } from '../../database/doses';
 import { useDatabaseQuery } from '../../state/queries';
-import type { DoseLog } from '../../types/dose';
+import { useFirstValue } from '../../state/useFirstValue';
 import { NotFoundState } from '../ui/NotFoundState';
 import { QueryContent } from '../ui/QueryContent';
 import { StackScreen } from '../ui/StackScreen';
@@ -14,8 +14,7 @@ export function StoredDoseForm({ id }: { id: number }): ReactElement {
   const { t } = useTranslation();
   const query = useDatabaseQuery(['dose', id], (sql) => readDose(sql, id));
   // The first result is kept, so the screen does not turn to "not found" as it closes after 削除.
-  const [dose, setDose] = useState<DoseLog | null>(null);
-  if (!dose && query.data) setDose(query.data);
+  const dose = useFirstValue(query.data);
 
   if (dose) return <DoseForm id={id} initialValues={dose} />;
   return (

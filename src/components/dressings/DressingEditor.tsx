@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findDressingType } from '../../services/dressingTypes';
 import { useServiceQuery } from '../../state/queries';
-import type { EditableDressingType } from '../../types/dressing';
+import { useFirstValue } from '../../state/useFirstValue';
 import { NotFoundState } from '../ui/NotFoundState';
 import { QueryContent } from '../ui/QueryContent';
 import { StackScreen } from '../ui/StackScreen';
@@ -19,8 +19,7 @@ export function DressingEditor({ id }: { id: number | null }): ReactElement {
   );
 
   // The form keeps the first result: a later one may have another stock, or none after 削除.
-  const [initialType, setInitialType] = useState<EditableDressingType | null>(null);
-  if (initialType === null && query.data) setInitialType(query.data);
+  const initialType = useFirstValue(query.data);
   if (initialType) return <DressingForm type={initialType} />;
 
   return (

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { readReminder } from '../../database/reminders';
 import { useDatabaseQuery } from '../../state/queries';
-import type { Reminder } from '../../types/reminder';
+import { useFirstValue } from '../../state/useFirstValue';
 import { NotFoundState } from '../ui/NotFoundState';
 import { QueryContent } from '../ui/QueryContent';
 import { StackScreen } from '../ui/StackScreen';
@@ -19,8 +19,7 @@ export function ReminderEditor({ id }: { id: number | null }): ReactElement {
   );
 
   // The form keeps the first result, because the query returns null after 削除.
-  const [initialReminder, setInitialReminder] = useState<Reminder | null>(null);
-  if (initialReminder === null && query.data) setInitialReminder(query.data);
+  const initialReminder = useFirstValue(query.data);
   if (initialReminder) return <ReminderForm id={id} initialValues={initialReminder} />;
 
   return (
