@@ -15,3 +15,8 @@ export function listPhotoFiles(fileName: string): StoredFile[] {
 export function getSourceFile(fileName: string): StoredFile {
   return { directory: 'photos', name: `${fileName}.source.jpg` };
 }
+
+/** Returns the photo's `fileName` for any of its files, such as `<fileName>.full.jpg.partial`. */
+export function getPhotoName(storedName: string): string {
+  return storedName.replace(/\..*$/, '');
+}

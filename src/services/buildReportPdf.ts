@@ -10,9 +10,9 @@ import type { StoredFile } from '../types/file';
 import type { Report, ReportPart } from '../types/report';
 import type { ShareProgress } from '../types/share';
 import type { AppDependencies } from './dependencies';
-import { discardFile } from './exportFiles';
 import { findPhotoFile } from './reportPhotos';
 import { runAbortable, throwIfAborted } from './runAbortable';
+import { allocateTemporaryFile, discardFile, readFileSize } from './temporaryFiles';
 
 export const BUILD_TIMEOUT_MS = 120_000;
 const FREE_SPACE_MARGIN_BYTES = 20 * MEGABYTE;
@@ -77,16 +77,15 @@ async function writePdf(
   content: PdfContent,
   control: BuildControl,
 ): Promise<ReportPdf> {
-  const { fileStore, idGenerator, pdfRenderer } = dependencies;
+  const { pdfRenderer } = dependencies;
   await assertFreeSpace(dependencies, content);
   const { html, missingPhotoCount } = await buildHtml(dependencies, content, control);
-  const file: StoredFile = { directory: 'temporary', name: `${idGenerator.generateId()}.pdf` };
+  const file = allocateTemporaryFile(dependencies, 'report.pdf');
   try {
     await pdfRenderer.renderPdf(html, { destination: file, marginPoints: PAGE_MARGIN_POINTS });
-    const info = await fileStore.getFileInfo(file);
-    if (!info) throw new Error(`renderPdf did not write ${file.name}`);
+    const bytes = await readFileSize(dependencies, file);
     throwIfAborted(control.signal);
-    return { file, bytes: info.bytes, missingPhotoCount };
+    return { file, bytes, missingPhotoCount };
   } catch (error) {
     await discardFile(dependencies, file);
     throw error;

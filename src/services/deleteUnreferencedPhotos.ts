@@ -1,4 +1,5 @@
 import { readUnreferencedPhotoNames } from '../database/photoReferences';
+import { getPhotoName } from '../domain/photoFiles';
 import type { StoredFile } from '../types/file';
 import type { AppDependencies } from './dependencies';
 
@@ -7,11 +8,6 @@ const BATCH_SIZE = 1000;
 
 /** Marks photos that outlived their database. No row refers to them, but they are the only copies. */
 const LOST_DATABASE_MARKER: StoredFile = { directory: 'photos', name: 'lost-database' };
-
-/** Returns the photo's `fileName` for any of its files, such as `<fileName>.full.jpg.partial`. */
-function getPhotoName(storedName: string): string {
-  return storedName.replace(/\..*$/, '');
-}
 
 /**
  * Deletes the photo files that no record or draft refers to. A file modified at or after

@@ -7,7 +7,8 @@ import type { ReportPart } from '../types/report';
 import type { DeliveryStatus, ShareRequest } from '../types/share';
 import type { DeliveredStep } from '../types/shareStep';
 import type { AppDependencies } from './dependencies';
-import { discardFile, moveToExports, shareExportedFile } from './exportFiles';
+import { moveToExports, shareExportedFile } from './exportFiles';
+import { discardFile } from './temporaryFiles';
 
 interface Delivery {
   request: ShareRequest;

@@ -1,10 +1,6 @@
 import type { StoredFile } from '../types/file';
 import type { AppDependencies } from './dependencies';
-
-/** Never rejects, so it cannot hide an earlier error. The cleanup deletes a file that remains. */
-export async function discardFile({ fileStore }: AppDependencies, file: StoredFile): Promise<void> {
-  await Promise.allSettled([fileStore.deleteFile(file)]);
-}
+import { discardFile } from './temporaryFiles';
 
 /**
  * Moves `source` into `exports` as `<baseName>.<extension>`, with a numeric suffix if that name

@@ -7,10 +7,10 @@ import type { ShareJob, ShareStep } from '../types/shareStep';
 import { buildReportPdf, type BuildControl } from './buildReportPdf';
 import { deliverReport } from './deliverReport';
 import type { AppDependencies } from './dependencies';
-import { discardFile } from './exportFiles';
 import { loadReport } from './loadReport';
 import { listMissingPhotos } from './reportPhotos';
 import { throwIfAborted } from './runAbortable';
+import { discardFile } from './temporaryFiles';
 
 export interface PartRequest {
   job: ShareJob;

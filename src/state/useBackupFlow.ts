@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../domain/time';
 import { t } from '../i18n';
 import { createBackup } from '../services/backup/createBackup';
 import { shareBackup } from '../services/backup/shareBackup';
-import { discardFile } from '../services/exportFiles';
+import { discardFile } from '../services/temporaryFiles';
 import type { Backup } from '../types/backup';
 import type { StoredFile } from '../types/file';
 import { useDependencies } from './dependencies';

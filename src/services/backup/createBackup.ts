@@ -10,10 +10,11 @@ import { listPhotoFiles } from '../../domain/photoFiles';
 import type { Backup, BackupEstimate } from '../../types/backup';
 import type { StoredFile } from '../../types/file';
 import type { AppDependencies } from '../dependencies';
-import { discardFile } from '../exportFiles';
 import { throwIfAborted } from '../runAbortable';
+import { allocateTemporaryFile, discardFile, readFileSize } from '../temporaryFiles';
+import { requireFreeSpace } from './requireFreeSpace';
 import { forEachPhoto, type TaskControl } from './taskControl';
-import { nameTemporaryFile, readFileBytes, requireFreeSpace, withConnection } from './workFiles';
+import { withConnection } from './withConnection';
 
 export async function estimateBackup({
   database,
@@ -63,7 +64,7 @@ async function writeBackup(
       missingPhotoCount: await addPhotoFiles(dependencies, backup, control),
     };
   });
-  return { ...contents, file, createdAt, bytes: await readFileBytes(dependencies, file) };
+  return { ...contents, file, createdAt, bytes: await readFileSize(dependencies, file) };
 }
 
 /** Builds a backup in `temporary`, which the export cleanup leaves alone during this launch. */
@@ -71,7 +72,7 @@ export async function createBackup(
   dependencies: AppDependencies,
   control: TaskControl,
 ): Promise<Backup> {
-  const file = nameTemporaryFile(dependencies, 'backup.sqlite');
+  const file = allocateTemporaryFile(dependencies, 'backup.sqlite');
   try {
     const backup = await dependencies.keepAwake.runAwake(() =>
       writeBackup(dependencies, file, control),

@@ -2,7 +2,7 @@ import { readPhotoNames } from '../../database/backup/photoNames';
 import type { PreparedRestore } from '../../types/backup';
 import { deletePhotoFiles } from '../deletePhotoFiles';
 import type { AppDependencies } from '../dependencies';
-import { discardFile } from '../exportFiles';
+import { discardFile } from '../temporaryFiles';
 
 /** Deletes the files of those of `photoNames` that no saved record refers to. */
 export async function deleteUnusedPhotos(

@@ -4,8 +4,7 @@ import { getPhotoFile, listPhotoFiles } from '../../domain/photoFiles';
 import type { BackupPhotoFile } from '../../types/backup';
 import type { StoredFile } from '../../types/file';
 import type { AppDependencies } from '../dependencies';
-import { discardFile } from '../exportFiles';
-import { nameTemporaryFile } from './workFiles';
+import { allocateTemporaryFile, discardFile } from '../temporaryFiles';
 
 /** What the device held when the restore began. */
 export interface DevicePhotos {
@@ -48,7 +47,7 @@ export async function verifyFiles(
   dependencies: AppDependencies,
   backupFiles: BackupPhotoFile[],
 ): Promise<void> {
-  const file = nameTemporaryFile(dependencies, 'checksum.jpg');
+  const file = allocateTemporaryFile(dependencies, 'checksum.jpg');
   try {
     for (const backupFile of backupFiles) await extractFile(dependencies, backupFile, file);
   } finally {

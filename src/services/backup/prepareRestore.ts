@@ -11,12 +11,12 @@ import { parseBackupHeader, SQLITE_HEADER_BYTES } from '../../domain/backupHeade
 import type { PreparedRestore } from '../../types/backup';
 import type { StoredFile } from '../../types/file';
 import type { AppDependencies } from '../dependencies';
-import { discardFile } from '../exportFiles';
 import { throwIfAborted } from '../runAbortable';
+import { allocateTemporaryFile, discardFile, readFileSize } from '../temporaryFiles';
 import { discardRestore } from './discardRestore';
 import { stagePhotos } from './stagePhotos';
 import type { TaskControl } from './taskControl';
-import { nameTemporaryFile, readFileBytes, withConnection } from './workFiles';
+import { withConnection } from './withConnection';
 
 type RestoreOutput = Pick<PreparedRestore, 'stagingFile' | 'writtenPhotoNames'>;
 
@@ -29,7 +29,7 @@ async function stageBackup(
   const { database, fileStore } = dependencies;
   const schemaVersion = parseBackupHeader(
     await fileStore.readHeader(backupFile, SQLITE_HEADER_BYTES),
-    await readFileBytes(dependencies, backupFile),
+    await readFileSize(dependencies, backupFile),
     SCHEMA_VERSION,
   );
 
@@ -60,7 +60,7 @@ async function pickAndStageBackup(
   output: RestoreOutput,
   control: TaskControl,
 ): Promise<PreparedRestore | null> {
-  const backupFile = nameTemporaryFile(dependencies, 'picked.sqlite');
+  const backupFile = allocateTemporaryFile(dependencies, 'picked.sqlite');
   try {
     if ((await dependencies.filePicker.pickFile(backupFile)) === 'cancelled') return null;
     throwIfAborted(control.signal);
@@ -80,7 +80,7 @@ export async function prepareRestore(
   control: TaskControl,
 ): Promise<PreparedRestore | null> {
   const output: RestoreOutput = {
-    stagingFile: nameTemporaryFile(dependencies, 'staging.sqlite'),
+    stagingFile: allocateTemporaryFile(dependencies, 'staging.sqlite'),
     writtenPhotoNames: [],
   };
   try {

@@ -1,10 +1,11 @@
 import { replaceRows } from '../../database/backup/copyRows';
 import { updateSettings } from '../../database/settings';
+import { getPhotoName } from '../../domain/photoFiles';
 import type { PreparedRestore } from '../../types/backup';
 import type { AppDependencies } from '../dependencies';
-import { discardFile } from '../exportFiles';
 import { requestNotificationPermission } from '../requestNotificationPermission';
 import { syncReminders } from '../syncReminders';
+import { discardFile } from '../temporaryFiles';
 import { deleteUnusedPhotos, discardRestore } from './discardRestore';
 
 /** Receives the fraction of the tables that has been copied. */
@@ -45,7 +46,7 @@ async function replaceData(
     },
   );
   await discardFile(dependencies, restore.stagingFile);
-  const photoNames = new Set([...fileNames].map((name) => name.replace(/\..*$/, '')));
+  const photoNames = new Set([...fileNames].map(getPhotoName));
   await Promise.allSettled([deleteUnusedPhotos(dependencies, photoNames)]);
 }
 

@@ -14,8 +14,8 @@ import {
   writePhoto,
   type DevicePhotos,
 } from './extractPhoto';
+import { requireFreeSpace } from './requireFreeSpace';
 import { forEachPhoto, type TaskControl } from './taskControl';
-import { requireFreeSpace } from './workFiles';
 
 /**
  * Verifies every photo of `backup` and makes its files available in `photos`, without changing
