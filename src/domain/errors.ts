@@ -15,3 +15,18 @@ export function isDiskFullError(error: unknown): boolean {
 export class NewerSchemaError extends Error {
   override name = 'NewerSchemaError';
 }
+
+/** The `AbortSignal` of a PDF build, a backup or a restore was aborted. */
+export class TaskCancelledError extends Error {
+  override name = 'TaskCancelledError';
+}
+
+/** A task did not finish within its timeout. */
+export class TaskTimeoutError extends Error {
+  override name = 'TaskTimeoutError';
+}
+
+/** The PDF was built, but neither the mail composer nor the share sheet opened. */
+export class DeliveryError extends Error {
+  override name = 'DeliveryError';
+}

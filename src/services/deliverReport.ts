@@ -1,5 +1,5 @@
 import type { MailDraft } from '../device/mailComposer';
-import { DeliveryError } from '../domain/shareErrors';
+import { DeliveryError } from '../domain/errors';
 import { formatPeriod } from '../domain/sharePeriod';
 import { t } from '../i18n';
 import type { StoredFile } from '../types/file';

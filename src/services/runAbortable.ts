@@ -1,8 +1,8 @@
-import { RenderTimeoutError, ShareCancelledError } from '../domain/shareErrors';
+import { TaskCancelledError, TaskTimeoutError } from '../domain/errors';
 
 /** React Native's `AbortSignal` has no method for this. */
 export function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new ShareCancelledError('signal was aborted');
+  if (signal.aborted) throw new TaskCancelledError('signal was aborted');
 }
 
 /**
@@ -18,7 +18,7 @@ export function runAbortable<Result>(
     throwIfAborted(signal);
     const taskController = new AbortController();
     const timer = setTimeout(
-      () => abortTask(new RenderTimeoutError(`task exceeded timeoutMs ${timeoutMs}`)),
+      () => abortTask(new TaskTimeoutError(`task exceeded timeoutMs ${timeoutMs}`)),
       timeoutMs,
     );
 
@@ -28,9 +28,7 @@ export function runAbortable<Result>(
       reject(error);
     }
 
-    signal.addEventListener('abort', () =>
-      abortTask(new ShareCancelledError('signal was aborted')),
-    );
+    signal.addEventListener('abort', () => abortTask(new TaskCancelledError('signal was aborted')));
     task(taskController.signal)
       .finally(() => clearTimeout(timer))
       .then(resolve, reject);

@@ -1,6 +1,5 @@
-import { DiskFullError } from '../../src/domain/errors';
+import { DiskFullError, TaskCancelledError, TaskTimeoutError } from '../../src/domain/errors';
 import { getPhotoFile } from '../../src/domain/photoFiles';
-import { RenderTimeoutError, ShareCancelledError } from '../../src/domain/shareErrors';
 import {
   BUILD_TIMEOUT_MS,
   buildReportPdf,
@@ -100,7 +99,7 @@ test('does not render after a cancel while photos are read', async () => {
   const controller = new AbortController();
   const control = { signal: controller.signal, onProgress: () => controller.abort() };
 
-  await expect(buildPdf(control)).rejects.toThrow(ShareCancelledError);
+  await expect(buildPdf(control)).rejects.toThrow(TaskCancelledError);
   await jest.advanceTimersByTimeAsync(1);
 
   expect(dependencies.pdfRenderer.renderedHtml).toEqual([]);
@@ -113,7 +112,7 @@ test('leaves no file when a render finishes after a cancel', async () => {
   const error = await outcome;
   await finishRender();
 
-  expect(error).toBeInstanceOf(ShareCancelledError);
+  expect(error).toBeInstanceOf(TaskCancelledError);
   expect(listCachedFiles(dependencies)).toEqual([]);
 });
 
@@ -124,7 +123,7 @@ test('leaves no file when a render finishes after the timeout', async () => {
   const error = await outcome;
   await finishRender();
 
-  expect(error).toBeInstanceOf(RenderTimeoutError);
+  expect(error).toBeInstanceOf(TaskTimeoutError);
   expect(listCachedFiles(dependencies)).toEqual([]);
 });
 

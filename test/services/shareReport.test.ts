@@ -1,6 +1,6 @@
+import { DeliveryError } from '../../src/domain/errors';
 import { getPhotoFile } from '../../src/domain/photoFiles';
 import { planParts } from '../../src/domain/reportSize';
-import { DeliveryError } from '../../src/domain/shareErrors';
 import { sharePart } from '../../src/services/shareReport';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import { addPhoto, addRecord, buildZonedTime } from '../support/recordBuilders';

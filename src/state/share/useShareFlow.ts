@@ -1,7 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { isDiskFullError } from '../../domain/errors';
-import { DeliveryError, RenderTimeoutError, ShareCancelledError } from '../../domain/shareErrors';
+import {
+  DeliveryError,
+  isDiskFullError,
+  TaskCancelledError,
+  TaskTimeoutError,
+} from '../../domain/errors';
 import { t } from '../../i18n';
 import type { BuildControl } from '../../services/buildReportPdf';
 import { sharePart, shareReport, type PartRequest } from '../../services/shareReport';
@@ -26,11 +30,11 @@ export interface ShareFlow {
 }
 
 function showShareError(error: unknown): void {
-  if (error instanceof ShareCancelledError) {
+  if (error instanceof TaskCancelledError) {
     showToast({ message: t('share.progress.cancelled') });
   } else if (isDiskFullError(error)) {
     void showError(error);
-  } else if (error instanceof RenderTimeoutError) {
+  } else if (error instanceof TaskTimeoutError) {
     void showMessage(t('share.errors.timeoutTitle'), t('share.errors.timeout'));
   } else if (error instanceof DeliveryError) {
     void showMessage(t('share.errors.deliveryTitle'), t('share.errors.delivery'));
