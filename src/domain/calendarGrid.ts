@@ -2,7 +2,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { LocalDate, Period } from '../types/time';
-import { addLocalDays, countDaysBetween, toLocalDate } from './time';
+import { listPeriodDates, toLocalDate } from './time';
 
 export const DAYS_PER_WEEK = 7;
 
@@ -16,11 +16,6 @@ export function getMonthPeriod(localDate: LocalDate): Period {
 
 export function isSameMonth(firstDate: LocalDate, secondDate: LocalDate): boolean {
   return firstDate.slice(0, 7) === secondDate.slice(0, 7);
-}
-
-export function listPeriodDates({ startDate, endDate }: Period): LocalDate[] {
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
-  return Array.from({ length: dayCount }, (_, index) => addLocalDays(startDate, index));
 }
 
 /** Returns the weeks of `localDate`'s month, Sunday first. A cell outside the month is null. */

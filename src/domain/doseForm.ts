@@ -4,7 +4,7 @@ import { MAX_DOSE_NOTE_LENGTH } from '../constants/limits';
 import { t } from '../i18n';
 import type { DoseInput } from '../types/dose';
 import type { TimeZone, WallTime, ZonedTime } from '../types/time';
-import { isTooFarInFuture, resolveWallTime, toWallTime } from './time';
+import { isSameWallTime, isTooFarInFuture, resolveWallTime, toWallTime } from './time';
 import { createTextSchema, parseForm, type FormResult } from './validation';
 
 /** Keeps `givenAt`'s instant and offset if `wallTime` is unchanged, whatever `timeZone` is now. */
@@ -13,8 +13,7 @@ export function applyWallTime(
   wallTime: WallTime,
   timeZone: TimeZone,
 ): ZonedTime {
-  const { localDate, minuteOfDay } = toWallTime(givenAt);
-  const isUnchanged = localDate === wallTime.localDate && minuteOfDay === wallTime.minuteOfDay;
+  const isUnchanged = isSameWallTime(toWallTime(givenAt), wallTime);
   return isUnchanged ? givenAt : resolveWallTime(wallTime, timeZone);
 }
 

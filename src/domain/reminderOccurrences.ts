@@ -1,6 +1,6 @@
 import type { Reminder, ReminderInput, ReminderOccurrence } from '../types/reminder';
 import type { Period, WallTime } from '../types/time';
-import { addWallMinutes, countDaysBetween } from './time';
+import { addWallMinutes, countDaysBetween, countPeriodDays } from './time';
 
 const DAY_MINUTES = 1440;
 const INTERVAL_MINUTES = { daily: DAY_MINUTES, weekly: 7 * DAY_MINUTES };
@@ -64,7 +64,7 @@ export function listOccurrencesInPeriod(
   { startDate, endDate }: Period,
 ): ReminderOccurrence[] {
   const minuteBeforeStart = addWallMinutes({ localDate: startDate, minuteOfDay: 0 }, -1);
-  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  const dayCount = countPeriodDays({ startDate, endDate });
   return reminders
     .flatMap((reminder) =>
       listNextDueTimes(reminder, minuteBeforeStart, dayCount).map((dueAt) => ({ reminder, dueAt })),

@@ -2,7 +2,7 @@ import type { BodySite } from '../types/bodySite';
 import type { CareRecord, SymptomLevel } from '../types/record';
 import type { DressingSummary, Report, ReportSummary, SiteSummary } from '../types/report';
 import type { LocalDate } from '../types/time';
-import { countPeriodDays } from './sharePeriod';
+import { countPeriodDays } from './time';
 
 /** Multiplies before dividing, so that an exact half such as 2.05 rounds up. */
 function computeAverage(total: number, itemCount: number): number {

@@ -4,12 +4,7 @@ import type { CareRecord } from '../types/record';
 import type { Period } from '../types/time';
 import { formatFullDate } from './dateFormat';
 import { formatInteger } from './labels';
-import { countDaysBetween } from './time';
-
-/** Counts both end dates. */
-export function countPeriodDays({ startDate, endDate }: Period): number {
-  return countDaysBetween(startDate, endDate) + 1;
-}
+import { countPeriodDays } from './time';
 
 /** Returns the message that refuses `period`, or null if it can be shared. */
 export function findPeriodError(period: Period): string | null {

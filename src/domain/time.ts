@@ -28,6 +28,17 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
+/** Counts both end dates. */
+export function countPeriodDays({ startDate, endDate }: Period): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
+export function listPeriodDates(period: Period): LocalDate[] {
+  return Array.from({ length: countPeriodDays(period) }, (_, index) =>
+    addLocalDays(period.startDate, index),
+  );
+}
+
 /** Returns the `dayCount` days that end on, and include, `endDate`. */
 export function getTrailingPeriod(endDate: LocalDate, dayCount: number): Period {
   return { startDate: addLocalDays(endDate, 1 - dayCount), endDate };
@@ -44,6 +55,10 @@ function fromWallMs(wallMs: number): WallTime {
     localDate: date.toISOString().slice(0, 10),
     minuteOfDay: date.getUTCHours() * 60 + date.getUTCMinutes(),
   };
+}
+
+export function isSameWallTime(first: WallTime, second: WallTime): boolean {
+  return first.localDate === second.localDate && first.minuteOfDay === second.minuteOfDay;
 }
 
 export function addWallMinutes(wallTime: WallTime, minuteCount: number): WallTime {

@@ -1,6 +1,7 @@
 import { formatFullDate } from '../domain/dateFormat';
 import { formatInteger } from '../domain/labels';
-import { countPeriodDays, formatPeriod, getRecordsPeriod } from '../domain/sharePeriod';
+import { formatPeriod, getRecordsPeriod } from '../domain/sharePeriod';
+import { countPeriodDays } from '../domain/time';
 import type { Translate } from '../i18n';
 import type { Report, ReportPart } from '../types/report';
 import { formatClinicalSites } from './elements';

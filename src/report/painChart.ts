@@ -7,8 +7,7 @@ import {
   type ChartPoint,
   type DailyLevel,
 } from '../domain/chartGeometry';
-import { countPeriodDays } from '../domain/sharePeriod';
-import { addLocalDays } from '../domain/time';
+import { countPeriodDays, listPeriodDates } from '../domain/time';
 import type { Translate } from '../i18n';
 import type { Report } from '../types/report';
 import type { LocalDate, Period } from '../types/time';
@@ -35,7 +34,7 @@ function locateDates(dates: readonly LocalDate[], period: Period): ChartPoint[] 
 
 function listTickDates(period: Period): LocalDate[] {
   const dayCount = countPeriodDays(period);
-  const dates = Array.from({ length: dayCount }, (_, day) => addLocalDays(period.startDate, day));
+  const dates = listPeriodDates(period);
   if (dayCount > MAX_LINE_DAYS) return dates.filter((date) => date.endsWith('-01'));
   return dayCount > MAX_DAYS_WITH_DAILY_TICKS ? dates.filter((_, day) => day % 7 === 0) : dates;
 }

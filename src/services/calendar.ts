@@ -1,6 +1,6 @@
 import { readHighestPainByDate } from '../database/days';
 import { readDosesInPeriod } from '../database/doses';
-import { listPeriodDates } from '../domain/calendarGrid';
+import { listPeriodDates } from '../domain/time';
 import type { DaySummary } from '../types/day';
 import type { LocalDate, Period } from '../types/time';
 import type { AppDependencies } from './dependencies';

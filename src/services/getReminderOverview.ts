@@ -5,7 +5,7 @@ import { listNextOccurrences } from '../domain/reminderOccurrences';
 import { toUpcomingReminder } from '../domain/reminderState';
 import type { Reminder, UpcomingReminder } from '../types/reminder';
 import type { AppDependencies } from './dependencies';
-import { getCurrentWallTime } from './reminderOccurrences';
+import { getCurrentWallTime } from './getCurrentWallTime';
 import { waitForReminderSync } from './syncReminders';
 
 /** Why notifications will not arrive: the permission status, or a failure to schedule. */

@@ -4,11 +4,11 @@ import { readLatestRecord, readRecord } from '../database/records';
 import { readFrequentSites } from '../database/recordSuggestions';
 import type { SqlExecutor } from '../device/sqlite';
 import { createEditDraft, EMPTY_DRAFT, setDraftTime } from '../domain/recordDraft';
-import { toWallTime, toZonedTime } from '../domain/time';
 import type { BodySite } from '../types/bodySite';
 import type { DatedRecordDraft, DraftEntry, RecordDraft } from '../types/recordDraft';
 import type { LocalDate } from '../types/time';
 import type { AppDependencies } from './dependencies';
+import { getCurrentWallTime } from './getCurrentWallTime';
 import { waitForPhotoRecovery } from './recoverPendingPhotos';
 
 interface RecordFormRequest {
@@ -34,7 +34,7 @@ async function readNewDraft(
   const preselectedSites = bodySite ? [] : ((await readLatestRecord(sql))?.bodySites ?? []);
   const bodySites = bodySite ? [bodySite] : preselectedSites;
   const draft = { ...EMPTY_DRAFT, bodySites, preselectedSites };
-  const now = toWallTime(toZonedTime(clock.getCurrentTime(), clock));
+  const now = getCurrentWallTime(clock);
   return date && date !== now.localDate
     ? setDraftTime(draft, { ...now, localDate: date }, clock)
     : draft;

@@ -3,21 +3,16 @@ import {
   readRemindersForPeriod,
   readUpcomingReminders,
 } from '../database/reminders';
-import type { Clock } from '../device/clock';
 import {
   compareWallTimes,
   findLastDueTime,
   listNextOccurrences,
   listOccurrencesInPeriod,
 } from '../domain/reminderOccurrences';
-import { toWallTime, toZonedTime } from '../domain/time';
 import type { ReminderOccurrence } from '../types/reminder';
 import type { Period, WallTime } from '../types/time';
 import type { AppDependencies } from './dependencies';
-
-export function getCurrentWallTime(clock: Clock): WallTime {
-  return toWallTime(toZonedTime(clock.getCurrentTime(), clock));
-}
+import { getCurrentWallTime } from './getCurrentWallTime';
 
 /** Returns every occurrence in `period`, those of repeats included, earliest first. */
 export async function listReminderOccurrences(

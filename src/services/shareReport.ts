@@ -1,6 +1,7 @@
 import { MAX_MAIL_BYTES } from '../constants/share';
 import { estimateRecordsBytes } from '../domain/reportSize';
-import { countPeriodDays, findPeriodError, getRecordsPeriod } from '../domain/sharePeriod';
+import { findPeriodError, getRecordsPeriod } from '../domain/sharePeriod';
+import { countPeriodDays } from '../domain/time';
 import type { ReportPart } from '../types/report';
 import type { ShareRequest } from '../types/share';
 import type { ShareJob, ShareStep } from '../types/shareStep';

@@ -16,7 +16,7 @@ import {
 import { planNotifications, type PlannedNotification } from '../domain/notificationPlan';
 import { addLocalDays } from '../domain/time';
 import type { AppDependencies } from './dependencies';
-import { getCurrentWallTime } from './reminderOccurrences';
+import { getCurrentWallTime } from './getCurrentWallTime';
 
 interface SyncOptions {
   /** Also schedules what is already pending, which replaces it under the same identifier. */

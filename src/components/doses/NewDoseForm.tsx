@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { resolveWallTime, toWallTime, toZonedTime } from '../../domain/time';
+import { resolveWallTime } from '../../domain/time';
+import { getCurrentWallTime } from '../../services/getCurrentWallTime';
 import { useDependencies } from '../../state/dependencies';
 import type { LocalDate } from '../../types/time';
 import { DoseForm } from './DoseForm';
@@ -9,7 +10,7 @@ import { DoseForm } from './DoseForm';
 export function NewDoseForm({ date }: { date: LocalDate }): ReactElement {
   const { clock } = useDependencies();
   const [givenAt] = useState(() => {
-    const { minuteOfDay } = toWallTime(toZonedTime(clock.getCurrentTime(), clock));
+    const { minuteOfDay } = getCurrentWallTime(clock);
     return resolveWallTime({ localDate: date, minuteOfDay }, clock);
   });
   return <DoseForm id={null} initialValues={{ givenAt, note: '' }} />;

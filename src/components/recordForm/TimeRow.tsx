@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../domain/dateFormat';
 import { setDraftTime } from '../../domain/recordDraft';
-import { toWallTime, toZonedTime } from '../../domain/time';
+import { isSameWallTime, toWallTime, toZonedTime } from '../../domain/time';
 import { updateDraft, useDraftField, type RecordForm } from '../../state/recordForm/form';
 import { useCurrentTime, useToday } from '../../state/time';
 import type { WallTime } from '../../types/time';
@@ -21,8 +21,7 @@ export function TimeRow({ form }: { form: RecordForm }): ReactElement {
 
   function confirmTime(value: WallTime): void {
     setIsDialogOpen(false);
-    if (value.localDate === wallTime.localDate && value.minuteOfDay === wallTime.minuteOfDay)
-      return;
+    if (isSameWallTime(value, wallTime)) return;
     updateDraft(form, (draft) => setDraftTime(draft, value, clock));
   }
 
