@@ -35,7 +35,7 @@ const ONBOARDED_ROUTES = [
   'sites/[site]/pick-photo/index',
 ];
 
-/** The stack of all screens, with the dialogs and the privacy cover above it. */
+/** The stack of all screens, with the dialogs and the privacy overlay above it. */
 export default function RootLayout(): ReactElement {
   const colors = useColors();
   const scheme = useScheme();

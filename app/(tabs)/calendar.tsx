@@ -68,7 +68,7 @@ export default function CalendarScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The card reaches into the gutter, which widens each day's touch target.
+  // The card extends into the gutter, which widens each day's touch target.
   card: {
     gap: SPACING.xs,
     marginHorizontal: -SPACING.sm,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BuildProgress } from '../../src/components/share/BuildProgress';
 import { DeliveryActions } from '../../src/components/share/DeliveryActions';
 import { DeliveryResult } from '../../src/components/share/DeliveryResult';
-import { MissingPhotosNotice } from '../../src/components/share/MissingPhotosNotice';
+import { MissingPhotosPrompt } from '../../src/components/share/MissingPhotosPrompt';
 import { OversizeChoiceList } from '../../src/components/share/OversizeChoiceList';
 import { SendActions } from '../../src/components/share/SendActions';
 import { ShareFields } from '../../src/components/share/ShareFields';
@@ -47,7 +47,7 @@ export default function ShareScreen(): ReactElement {
     if (!step) return <ShareFields form={form} />;
     if (step.kind === 'delivered') return <DeliveryResult step={step} />;
     if (step.kind === 'missingPhotos')
-      return <MissingPhotosNotice step={step} onSend={flow.startSharing} />;
+      return <MissingPhotosPrompt step={step} onSend={flow.startSharing} />;
     return <OversizeChoiceList step={step} flow={flow} onChangeContent={form.changeContent} />;
   }
 

@@ -3,7 +3,7 @@ import type { ReportPart } from '../types/report';
 import type { OversizeStep } from '../types/shareStep';
 import { computeSizeCorrection, estimateRecordsBytes, planParts } from './reportSize';
 
-/** The ways to continue with a PDF over 10 MB. A way that is not available is null or false. */
+/** The choices for a PDF over 10 MB. An unavailable choice is null or false. */
 export interface OversizeChoices {
   /** The estimated size with Strong compression. */
   strongBytes: number | null;

@@ -42,7 +42,7 @@ export function createEditDraft(record: CareRecord): RecordDraft {
   };
 }
 
-/** Returns the draft that follows 保存して次へ: empty, except for a time that was set by hand. */
+/** Returns the draft that follows 保存して次へ: empty, except for a manually set time. */
 export function createNextDraft({ recordedAt, isTimeManual }: RecordDraft): RecordDraft {
   return isTimeManual ? { ...EMPTY_DRAFT, recordedAt, isTimeManual } : EMPTY_DRAFT;
 }

@@ -1,6 +1,6 @@
 import type { BodySite } from '../types/bodySite';
 import type { CareRecord, SymptomLevel } from '../types/record';
-import type { DressingSummary, Report, ReportSummary, SiteSummary } from '../types/report';
+import type { DressingSummary, Report, ReportSummary, ReportSite } from '../types/report';
 import type { LocalDate } from '../types/time';
 import { countPeriodDays } from './time';
 
@@ -23,8 +23,8 @@ function listDailyPain(records: readonly CareRecord[]): ReportSummary['dailyPain
 }
 
 /** The most recorded site comes first. */
-function summarizeSites({ records, options }: Report): SiteSummary[] {
-  const sites = new Map<BodySite, SiteSummary>();
+function summarizeSites({ records, options }: Report): ReportSite[] {
+  const sites = new Map<BodySite, ReportSite>();
   for (const { bodySites, painLevel, recordedAt } of records) {
     // Under a filter, another site's figures would cover only some of its records.
     for (const bodySite of options.bodySite ? [options.bodySite] : bodySites) {

@@ -7,10 +7,10 @@ import {
 } from '../constants/bodyMap';
 import type { Translate } from '../i18n';
 import type { BodyView } from '../types/bodySite';
-import type { SiteSummary } from '../types/report';
+import type { ReportSite } from '../types/report';
 import { html, type Html } from './html';
 
-function renderView(t: Translate, view: BodyView, sites: readonly SiteSummary[]): Html {
+function renderView(t: Translate, view: BodyView, sites: readonly ReportSite[]): Html {
   const regions = BODY_MAP_REGIONS[view].map(({ site, path }) => ({
     path,
     summary: sites.find(({ bodySite }) => bodySite === site),
@@ -34,6 +34,6 @@ function renderView(t: Translate, view: BodyView, sites: readonly SiteSummary[])
   </figure>`;
 }
 
-export function renderBodyMap(t: Translate, sites: readonly SiteSummary[]): Html {
+export function renderBodyMap(t: Translate, sites: readonly ReportSite[]): Html {
   return html`<div class="body-map">${BODY_VIEWS.map((view) => renderView(t, view, sites))}</div>`;
 }

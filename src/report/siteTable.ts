@@ -1,12 +1,12 @@
 import { formatFullDate } from '../domain/dateFormat';
 import { formatInteger } from '../domain/labels';
 import type { Translate } from '../i18n';
-import type { SiteSummary } from '../types/report';
+import type { ReportSite } from '../types/report';
 import { renderBodyMap } from './bodyMap';
 import { formatClinicalSites, renderHeading } from './elements';
 import { html, type Html } from './html';
 
-function renderRow(t: Translate, site: SiteSummary): Html {
+function renderRow(t: Translate, site: ReportSite): Html {
   return html`<tr>
     <td>${formatClinicalSites(t, [site.bodySite])}</td>
     <td>${formatInteger(site.recordCount)}${t('common.units.records')}</td>
@@ -17,7 +17,7 @@ function renderRow(t: Translate, site: SiteSummary): Html {
 }
 
 /** The body map beside a table with one row for each recorded site. */
-export function renderSiteTable(t: Translate, sites: readonly SiteSummary[]): Html {
+export function renderSiteTable(t: Translate, sites: readonly ReportSite[]): Html {
   return html`<section class="sites">
     ${renderHeading(t('report.sites.title'), t('report.sites.legend'))} ${renderBodyMap(t, sites)}
     <table class="totals">

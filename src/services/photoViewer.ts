@@ -57,7 +57,7 @@ async function readWithinSite(
   };
 }
 
-/** Places a photo among its site's photos if `bodySite` is given, else among its record's. */
+/** Returns a photo with its index among `bodySite`'s photos if given, else among its record's. */
 export function loadViewedPhoto(
   { database }: AppDependencies,
   photoId: number,

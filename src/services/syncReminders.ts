@@ -96,7 +96,7 @@ async function runSync(
 }
 
 /**
- * Brings the pending notifications in line with the database. Calls run one at a time, so
+ * Reconciles the pending notifications with the database. Calls run one at a time, so
  * overlapping ones cannot schedule a duplicate. Do not call it inside a database task.
  */
 export function syncReminders(dependencies: AppDependencies): Promise<void> {

@@ -5,7 +5,7 @@ import type { CareRecord, SymptomLevel } from './record';
 import type { ShareOptions } from './share';
 import type { LocalDate } from './time';
 
-export interface SiteSummary {
+export interface ReportSite {
   bodySite: BodySite;
   recordCount: number;
   highestPain: SymptomLevel;
@@ -29,7 +29,7 @@ export interface ReportSummary {
   elapsedDayCount: number;
   /** The highest pain of each day that has a record, oldest first. */
   dailyPain: { localDate: LocalDate; level: SymptomLevel }[];
-  sites: SiteSummary[];
+  sites: ReportSite[];
   dressings: DressingSummary[];
 }
 

@@ -8,6 +8,7 @@ import { useRouteParameters } from '../../../src/state/navigation';
 
 const ParametersSchema = v.object({ site: BodySiteSchema });
 
+/** The history of the site that the route names. */
 export default function SiteHistoryScreen(): ReactElement {
   const parameters = useRouteParameters(ParametersSchema);
   return parameters ? <SiteHistoryView bodySite={parameters.site} /> : <NotFoundScreen />;

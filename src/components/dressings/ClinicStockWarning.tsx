@@ -24,12 +24,12 @@ export function ClinicStockWarning({ statuses }: { statuses: DressingStatus[] })
   );
   if (!visit) return null;
 
-  const shortTypes = listTypesRunningOut(statuses, today, visit.localDate);
-  if (shortTypes.length === 0) return null;
+  const typesRunningOut = listTypesRunningOut(statuses, today, visit.localDate);
+  if (typesRunningOut.length === 0) return null;
   return (
     <Banner
       title={t('dressings.clinicWarning', { date: formatDate(visit.localDate, today) })}
-      message={shortTypes.map(formatDressingName).join('\n')}
+      message={typesRunningOut.map(formatDressingName).join('\n')}
     />
   );
 }

@@ -36,17 +36,17 @@ export function DraftPrompt({
   const { t } = useTranslation();
   const today = useToday();
   const { recordId, draft } = entry;
-  const discard = useServiceMutation(discardDraft);
+  const runDiscardDraft = useServiceMutation(discardDraft);
   const addedPhotos = (draft?.photos ?? []).filter(
     (photo) => !savedPhotos.some(({ fileName }) => fileName === photo.fileName),
   );
 
   const [discardEntry] = useAction(async () => {
-    const total = addedPhotos.length + (draft?.pendingPhotos.length ?? 0);
-    const question = t('recordForm.draft.discardPhotosTitle', { total });
-    if (total > 0 && !(await confirmDeletion(question, t('recordForm.photos.removeMessage'))))
+    const photoCount = addedPhotos.length + (draft?.pendingPhotos.length ?? 0);
+    const question = t('recordForm.draft.discardPhotosTitle', { total: photoCount });
+    if (photoCount > 0 && !(await confirmDeletion(question, t('recordForm.photos.removeMessage'))))
       return;
-    await discard(entry);
+    await runDiscardDraft(entry);
     onDiscarded();
   });
 

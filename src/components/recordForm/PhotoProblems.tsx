@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { RevealedStatus } from './RevealedStatus';
 
-/** Explains a denied permission or a failed import, with the way out of each. */
+/** Explains a denied permission or a failed import, with the recovery actions for each. */
 export function PhotoProblems({ form }: { form: RecordForm }): ReactElement {
   const { t } = useTranslation();
   const problem = useFormState(form, (state) => state.photoProblem);

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
   choices: { flex: 1, gap: SPACING.sm },
   chips: { gap: 6 },
-  // The padding gives way to the check mark, so that selecting a chip does not rewrap the rows.
+  // The padding shrinks by the check mark's width, so that selecting a chip does not rewrap the rows.
   chip: { flexGrow: 1, paddingHorizontal: 14 },
   selectedChip: { flexGrow: 1, paddingHorizontal: 5, gap: 2 },
 });

@@ -13,7 +13,7 @@ import type { CareRecord } from '../../types/record';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 
-/** 削除 and 編集 for Record Detail. The confirmation says what goes and what returns to stock. */
+/** 削除 and 編集 for Record Detail. The confirmation lists what is deleted and restocked. */
 export function RecordActions({ record }: { record: CareRecord }): ReactElement {
   const { t } = useTranslation();
   const runDeleteRecord = useServiceMutation(deleteRecord);

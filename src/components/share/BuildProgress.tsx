@@ -7,7 +7,7 @@ import { ProgressPanel } from '../ui/ProgressPanel';
 import { ScrollContent } from '../ui/ScrollContent';
 import { StepHeading } from './StepHeading';
 
-/** The print module reports no progress, so the bar rests here while it runs. */
+/** The print module reports no progress, so the bar stays at this value while it runs. */
 const RENDERING_FRACTION = 0.8;
 
 function computeFraction(progress: ShareProgress): number {

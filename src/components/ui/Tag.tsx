@@ -12,7 +12,7 @@ interface TagProps {
   fill?: ColorName;
 }
 
-/** A small fact on a tinted ground. It is not a control. */
+/** Short text on a tinted background. It is not a control. */
 export function Tag({ text, color = 'textSecondary', fill = 'inset' }: TagProps): ReactElement {
   const colors = useColors();
   return (

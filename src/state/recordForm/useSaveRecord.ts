@@ -43,7 +43,7 @@ export function useSaveRecord(
 ): [saveForm: (onSaved?: () => void) => void, isSaving: boolean] {
   const { dependencies, recordId, store, photoLock } = form;
   const { clock, haptics } = dependencies;
-  const save = useServiceMutation(saveRecord);
+  const runSaveRecord = useServiceMutation(saveRecord);
 
   async function submitDraft(): Promise<SaveRecordResult | null> {
     if (store.getState().isClosed) return null;
@@ -51,7 +51,9 @@ export function useSaveRecord(
     const now = toZonedTime(clock.getCurrentTime(), clock);
     const result = parseRecordDraft(store.getState().draft, now);
     showErrors(result.isValid ? {} : result.messages);
-    return result.isValid ? closeForm(form, () => save({ recordId, input: result.output })) : null;
+    return result.isValid
+      ? closeForm(form, () => runSaveRecord({ recordId, input: result.output }))
+      : null;
   }
 
   return useAction(async (onSaved?: () => void) => {
@@ -61,9 +63,10 @@ export function useSaveRecord(
 
     haptics.playSuccess();
     if (recordId === null) resetRecordList();
-    const recount = await offerRecount(result.shortages);
+    const recountTypeId = await offerRecount(result.shortages);
     showToast({ message: t('recordForm.saved') });
-    if (recount !== null) router.dismissTo({ pathname: '/dressings', params: { recount } });
+    if (recountTypeId !== null)
+      router.dismissTo({ pathname: '/dressings', params: { recount: recountTypeId } });
     else if (onSaved) onSaved();
     else router.dismissTo('/records');
   });

@@ -15,7 +15,7 @@ export type ContentOptions = Omit<ShareOptions, 'period' | 'bodySite'>;
 export interface ShareOptionsState {
   options: ShareOptions;
   availablePresets: PeriodPreset[];
-  /** Null after a date was set by hand. */
+  /** Null after a date was set manually. */
   selectedPreset: PeriodPreset | null;
   selectPeriod: (period: PeriodPreset | Period) => void;
   selectSite: (bodySite: BodySite | null) => void;

@@ -10,16 +10,16 @@ import { CardRow } from '../ui/CardRow';
 import { ScrollContent } from '../ui/ScrollContent';
 import { StepHeading } from './StepHeading';
 
-interface MissingPhotosNoticeProps {
+interface MissingPhotosPromptProps {
   step: MissingPhotosStep;
   onSend: (request: ShareRequest) => void;
 }
 
 /** The step that asks before a report with missing photo files is built. */
-export function MissingPhotosNotice({
+export function MissingPhotosPrompt({
   step: { request, photoCount, period },
   onSend,
-}: MissingPhotosNoticeProps): ReactElement {
+}: MissingPhotosPromptProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollContent>
