@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,16 +11,10 @@ import { Screen, type ScreenProps } from './Screen';
 
 interface StackScreenProps extends Omit<ScreenProps, 'header' | 'isTab'> {
   title: string;
-  /** A `pill` button at the end of the header. */
-  headerAction?: ReactNode;
 }
 
 /** A pushed screen, with 戻る and a centred title. */
-export function StackScreen({
-  title,
-  headerAction,
-  ...screenProps
-}: StackScreenProps): ReactElement {
+export function StackScreen({ title, ...screenProps }: StackScreenProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const header = (
@@ -35,7 +29,7 @@ export function StackScreen({
       >
         {title}
       </AppText>
-      {headerAction ?? <View style={styles.spacer} />}
+      <View style={styles.spacer} />
     </View>
   );
   return <Screen {...screenProps} header={header} />;
