@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeDependencies } from '../fakes';
-import { findControl, pressControl } from '../support';
+import { findControl, pressControl, pressControls } from '../support';
 import { addDressingType } from '../support/recordBuilders';
-import { openNewRecordForm, pressControls, readAllRecords } from '../support/recordForm';
+import { openNewRecordForm, readAllRecords } from '../support/recordForm';
 
 it('check 2: a record with a hand, pain 4, a photo and 3 of 10 dressings is listed and leaves 7', async () => {
   const dependencies = await createFakeDependencies();

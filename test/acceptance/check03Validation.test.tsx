@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeDependencies } from '../fakes';
-import { openNewRecordForm, pressControls, readAllRecords } from '../support/recordForm';
+import { pressControls } from '../support';
+import { openNewRecordForm, readAllRecords } from '../support/recordForm';
 
 it('check 3: saving with no body site shows an error and stores nothing', async () => {
   const dependencies = await createFakeDependencies();

@@ -1,7 +1,7 @@
 import { createFakeDependencies } from '../fakes';
-import { renderApp } from '../support';
+import { pressControls, renderApp } from '../support';
 import { addRecord } from '../support/recordBuilders';
-import { pressControls, readAllRecords } from '../support/recordForm';
+import { readAllRecords } from '../support/recordForm';
 
 // `pressControls` finds a control only by its exact, unique accessibility label.
 it('check 12: the three names 新しい記録, 痛み3 and 保存 create a record', async () => {

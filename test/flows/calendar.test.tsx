@@ -1,26 +1,14 @@
 import { within } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
-import { insertReminder } from '../../src/database/reminders';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import { advanceTime, findControl, pressControl, queryControl, renderApp } from '../support';
 import { addDose, createPartnerDependencies } from '../support/doseBuilders';
 import { addRecord, buildZonedTime } from '../support/recordBuilders';
+import { addClinicVisit } from '../support/reminderBuilders';
 
 function renderCalendar(dependencies?: FakeDependencies): Promise<FakeDependencies> {
   return renderApp({ dependencies, initialUrl: '/calendar' });
-}
-
-function addClinicVisit({ database }: FakeDependencies): Promise<number> {
-  return database.write((sql) =>
-    insertReminder(sql, {
-      title: '皮膚科の受診',
-      kind: 'clinic',
-      dueAt: { localDate: '2027-01-14', minuteOfDay: 630 },
-      leadMinutes: 0,
-      repeatInterval: 'none',
-    }),
-  );
 }
 
 describe('the month', () => {
@@ -76,7 +64,7 @@ describe('the month', () => {
 
   test("a day's hint counts its reminders", async () => {
     const dependencies = await createFakeDependencies();
-    await addClinicVisit(dependencies);
+    await addClinicVisit(dependencies, '2027-01-14');
 
     await renderCalendar(dependencies);
 
@@ -99,7 +87,7 @@ describe('the selected day', () => {
 
   test('a reminder opens its form', async () => {
     const dependencies = await createFakeDependencies();
-    await addClinicVisit(dependencies);
+    await addClinicVisit(dependencies, '2027-01-14');
     await renderCalendar(dependencies);
     await pressControl('14日');
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
-import { findControl, pressControl, queryControl, renderApp } from '../support';
+import { pressControl, queryControl, readHint, renderApp } from '../support';
 import { addDressingType, addDressingUse } from '../support/recordBuilders';
+import { addClinicVisit } from '../support/reminderBuilders';
 
 let dependencies: FakeDependencies;
 let gauzeId: number;
@@ -16,25 +17,11 @@ async function openApp(initialUrl = '/dressings'): Promise<void> {
   await renderApp({ dependencies, initialUrl });
 }
 
-async function readHint(controlName: string): Promise<string> {
-  return (await findControl(controlName)).props.accessibilityHint;
-}
-
-async function addClinicVisit(localDate: string): Promise<void> {
-  await dependencies.database.write((sql) =>
-    sql.run(
-      `INSERT INTO reminders (title, kind, due_date, due_minute_of_day, lead_minutes, repeat_interval)
-       VALUES ('受診', 'clinic', ?, 600, 0, 'none')`,
-      [localDate],
-    ),
-  );
-}
-
 describe('the clinic warning, with 2 days of stock', () => {
   beforeEach(() => addDressingUse(dependencies, gauzeId, 8, '2027-01-03'));
 
   it('appears for a visit in 4 days', async () => {
-    await addClinicVisit('2027-01-14');
+    await addClinicVisit(dependencies, '2027-01-14');
 
     await openApp();
 
@@ -42,7 +29,7 @@ describe('the clinic warning, with 2 days of stock', () => {
   });
 
   it('does not appear for a visit tomorrow', async () => {
-    await addClinicVisit('2027-01-11');
+    await addClinicVisit(dependencies, '2027-01-11');
 
     await openApp();
 

@@ -8,6 +8,7 @@ import {
   findControl,
   pressControl,
   queryControl,
+  readHint,
   renderApp,
   typeText,
 } from '../support';
@@ -23,10 +24,6 @@ beforeEach(async () => {
 
 async function openApp(initialUrl = '/dressings'): Promise<void> {
   await renderApp({ dependencies, initialUrl });
-}
-
-async function readHint(controlName: string): Promise<string> {
-  return (await findControl(controlName)).props.accessibilityHint;
 }
 
 async function archiveGauze(): Promise<void> {

@@ -1,6 +1,6 @@
 import { createFakeDependencies } from '../fakes';
-import { advanceTime, findControl, renderApp, restartApp } from '../support';
-import { openNewRecordForm, pressControls } from '../support/recordForm';
+import { advanceTime, findControl, pressControls, renderApp, restartApp } from '../support';
+import { openNewRecordForm } from '../support/recordForm';
 
 it('clears the copies that a picker left in the cache, at launch', async () => {
   const dependencies = await createFakeDependencies();

@@ -3,14 +3,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/recordForm/SaveButtons';
 import { MINUTE_MS } from '../../src/domain/time';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
-import { advanceTime, findControl, flushUpdates, renderApp, typeText } from '../support';
-import { addRecord, buildZonedTime } from '../support/recordBuilders';
 import {
-  openEditRecordForm,
-  openNewRecordForm,
+  advanceTime,
+  findControl,
+  flushUpdates,
   pressControls,
-  readAllRecords,
-} from '../support/recordForm';
+  renderApp,
+  typeText,
+} from '../support';
+import { addRecord, buildZonedTime } from '../support/recordBuilders';
+import { openEditRecordForm, openNewRecordForm, readAllRecords } from '../support/recordForm';
 
 let dependencies: FakeDependencies;
 

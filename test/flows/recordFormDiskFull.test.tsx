@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import { DEFAULT_AVAILABLE_BYTES } from '../fakes/fileStore';
-import { findControl, restartApp, typeText } from '../support';
+import { findControl, pressControls, restartApp, typeText } from '../support';
 import { addDressingType, readStock } from '../support/recordBuilders';
-import { openNewRecordForm, pressControls, readAllRecords } from '../support/recordForm';
+import { openNewRecordForm, readAllRecords } from '../support/recordForm';
 
 /** With its search text, it needs more than one new database page. */
 const LONG_NOTE = '傷'.repeat(1000);

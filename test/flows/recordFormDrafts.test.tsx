@@ -3,13 +3,19 @@ import { screen } from '@testing-library/react-native';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/recordForm/SaveButtons';
 import { DAY_MS } from '../../src/domain/time';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
-import { advanceTime, findControl, queryControl, restartApp, typeText } from '../support';
+import {
+  advanceTime,
+  findControl,
+  pressControls,
+  queryControl,
+  restartApp,
+  typeText,
+} from '../support';
 import { addPhoto, addRecord, buildZonedTime } from '../support/recordBuilders';
 import {
   insertUnparsableDraft,
   openEditRecordForm,
   openNewRecordForm,
-  pressControls,
   readAllDrafts,
   readAllRecords,
 } from '../support/recordForm';

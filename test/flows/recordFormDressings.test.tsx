@@ -2,14 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { updateDressingArchived } from '../../src/database/dressingTypes';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
-import { findControl, queryControl, typeText } from '../support';
+import { findControl, pressControls, queryControl, typeText } from '../support';
 import { addDressingType, addDressingUse, addRecord, readStock } from '../support/recordBuilders';
-import {
-  openEditRecordForm,
-  openNewRecordForm,
-  pressControls,
-  readAllRecords,
-} from '../support/recordForm';
+import { openEditRecordForm, openNewRecordForm, readAllRecords } from '../support/recordForm';
 
 let dependencies: FakeDependencies;
 

@@ -1,8 +1,8 @@
 import { fireEvent } from '@testing-library/react-native';
 
 import { createFakeDependencies } from '../fakes';
-import { findControl, flushUpdates, queryControl } from '../support';
-import { openNewRecordForm, pressControls } from '../support/recordForm';
+import { findControl, flushUpdates, pressControls, queryControl } from '../support';
+import { openNewRecordForm } from '../support/recordForm';
 
 it('asks once after a double tap on 戻る, so no second dialog can discard the kept draft', async () => {
   await openNewRecordForm(await createFakeDependencies());

@@ -2,14 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
-import { findControl, queryControl, restartApp } from '../support';
+import { findControl, pressControls, queryControl, restartApp } from '../support';
 import { addPhoto, addRecord, buildZonedTime } from '../support/recordBuilders';
-import {
-  openEditRecordForm,
-  openNewRecordForm,
-  pressControls,
-  readAllRecords,
-} from '../support/recordForm';
+import { openEditRecordForm, openNewRecordForm, readAllRecords } from '../support/recordForm';
 
 let dependencies: FakeDependencies;
 

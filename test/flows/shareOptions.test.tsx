@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { insertReminder } from '../../src/database/reminders';
 import { updateSettings } from '../../src/database/settings';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import { findControl, pressControl, queryControl, renderApp, typeText } from '../support';
 import { addPhoto, addRecord } from '../support/recordBuilders';
+import { addClinicVisit } from '../support/reminderBuilders';
 import { addLargeRecords } from '../support/shareBuilders';
 
 const ADDRESS_LABEL = '医師のメールアドレス';
@@ -21,18 +21,6 @@ async function openShare(): Promise<void> {
   await renderApp({ dependencies, initialUrl: '/share' });
 }
 
-function addClinicVisit(localDate: string): Promise<unknown> {
-  return dependencies.database.write((sql) =>
-    insertReminder(sql, {
-      title: '受診',
-      kind: 'clinic',
-      dueAt: { localDate, minuteOfDay: 600 },
-      leadMinutes: 0,
-      repeatInterval: 'none',
-    }),
-  );
-}
-
 function setDoctorEmail(doctorEmail: string): Promise<void> {
   return dependencies.database.write((sql) => updateSettings(sql, { doctorEmail }));
 }
@@ -45,8 +33,8 @@ describe('the period', () => {
   });
 
   test('starts on the day of the last past clinic visit with 前回の受診から', async () => {
-    await addClinicVisit('2026-11-20');
-    await addClinicVisit('2026-12-18');
+    await addClinicVisit(dependencies, '2026-11-20');
+    await addClinicVisit(dependencies, '2026-12-18');
     await openShare();
 
     await pressControl('前回の受診から');
@@ -55,7 +43,7 @@ describe('the period', () => {
   });
 
   test('has no 前回の受診から while the only visit is ahead', async () => {
-    await addClinicVisit('2027-01-14');
+    await addClinicVisit(dependencies, '2027-01-14');
     await openShare();
     await findControl('30日間');
 

@@ -2,22 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import { findControl, flushUpdates, pressControl, queryControl, renderApp } from '../support';
-import { addLargeRecords } from '../support/shareBuilders';
+import { addLargeRecords, listAttachmentNames } from '../support/shareBuilders';
+import { sendMail } from '../support/shareScreen';
 
 let dependencies: FakeDependencies;
 
 beforeEach(async () => {
   dependencies = await createFakeDependencies();
 });
-
-async function sendMail(): Promise<void> {
-  await renderApp({ dependencies, initialUrl: '/share' });
-  await pressControl('メールで送る');
-}
-
-function listAttachmentNames(): string[] {
-  return dependencies.mailComposer.composedMails.map((mail) => mail.attachment.name);
-}
 
 describe('a report over 10 MB', () => {
   beforeEach(() => addLargeRecords(dependencies, 3, 4_000_000));
@@ -31,26 +23,26 @@ describe('a report over 10 MB', () => {
   test.each(['強めに圧縮して送る', '写真なしで送る', 'このまま送る'])(
     'is sent as one file with %s',
     async (name) => {
-      await sendMail();
+      await sendMail(dependencies);
 
       await pressControl(name);
 
-      expect(listAttachmentNames()).toEqual(['skin-care_2026-12-12_2027-01-10.pdf']);
+      expect(listAttachmentNames(dependencies)).toEqual(['skin-care_2026-12-12_2027-01-10.pdf']);
     },
   );
 
   test('asks about missing photos only once', async () => {
     await dependencies.fileStore.clearDirectory('photos');
-    await sendMail();
+    await sendMail(dependencies);
 
     await pressControl('その写真なしで送る');
     await pressControl('強めに圧縮して送る');
 
-    expect(listAttachmentNames()).toHaveLength(1);
+    expect(listAttachmentNames(dependencies)).toHaveLength(1);
   });
 
   test('renders only the first part until the user continues', async () => {
-    await sendMail();
+    await sendMail(dependencies);
 
     await pressControl('分けて送る');
 
@@ -58,12 +50,12 @@ describe('a report over 10 MB', () => {
   });
 
   test('is sent part by part', async () => {
-    await sendMail();
+    await sendMail(dependencies);
 
     await pressControl('分けて送る');
     await pressControl('2通目を送る');
 
-    expect(listAttachmentNames()).toEqual([
+    expect(listAttachmentNames(dependencies)).toEqual([
       'skin-care_2026-12-12_2027-01-10_part1of2.pdf',
       'skin-care_2026-12-12_2027-01-10_part2of2.pdf',
     ]);
@@ -71,7 +63,7 @@ describe('a report over 10 MB', () => {
 
   test('stays on a part whose mail was cancelled', async () => {
     dependencies.mailComposer.userAction = 'cancelled';
-    await sendMail();
+    await sendMail(dependencies);
 
     await pressControl('分けて送る');
 
@@ -80,7 +72,7 @@ describe('a report over 10 MB', () => {
   });
 
   test('continues with the same part after a failure', async () => {
-    await sendMail();
+    await sendMail(dependencies);
     await pressControl('分けて送る');
     dependencies.pdfRenderer.error = new Error('Render failed');
 
@@ -92,7 +84,7 @@ describe('a report over 10 MB', () => {
 
   test('offers its choices again after the build of one is cancelled', async () => {
     const resumeRendering = dependencies.pdfRenderer.pauseRendering();
-    await sendMail();
+    await sendMail(dependencies);
     await pressControl('分けて送る');
 
     await pressControl('キャンセル');
@@ -103,7 +95,7 @@ describe('a report over 10 MB', () => {
   });
 
   test('returns to the options with 内容を選び直す', async () => {
-    await sendMail();
+    await sendMail(dependencies);
 
     await pressControl('内容を選び直す');
 
@@ -111,7 +103,7 @@ describe('a report over 10 MB', () => {
   });
 
   test('asks before returning to the options from a later part over 10 MB', async () => {
-    await sendMail();
+    await sendMail(dependencies);
     await pressControl('分けて送る');
     dependencies.pdfRenderer.outputByteCount = 10_000_001;
     await pressControl('2通目を送る');
@@ -122,7 +114,7 @@ describe('a report over 10 MB', () => {
   });
 
   test('asks before leaving with a part unsent', async () => {
-    await sendMail();
+    await sendMail(dependencies);
     await pressControl('分けて送る');
 
     await pressControl('戻る');
@@ -134,7 +126,7 @@ describe('a report over 10 MB', () => {
 test('a report of more than 20 parts is refused with what to change', async () => {
   await addLargeRecords(dependencies, 21, 8_000_000);
 
-  await sendMail();
+  await sendMail(dependencies);
 
   expect(screen.getByText(/21通になります。期間を短くするか/)).toBeOnTheScreen();
   expect(queryControl('分けて送る')).toBeNull();

@@ -4,22 +4,14 @@ import { BUILD_TIMEOUT_MS } from '../../src/services/buildReportPdf';
 import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import { advanceTime, findControl, flushUpdates, pressControl, renderApp } from '../support';
 import { addPhoto, addRecord } from '../support/recordBuilders';
-import { listCachedFiles } from '../support/shareBuilders';
+import { listAttachmentNames, listCachedFiles } from '../support/shareBuilders';
+import { sendMail } from '../support/shareScreen';
 
 let dependencies: FakeDependencies;
 
 beforeEach(async () => {
   dependencies = await createFakeDependencies();
 });
-
-async function sendMail(): Promise<void> {
-  await renderApp({ dependencies, initialUrl: '/share' });
-  await pressControl('メールで送る');
-}
-
-function listAttachmentNames(): string[] {
-  return dependencies.mailComposer.composedMails.map((mail) => mail.attachment.name);
-}
 
 describe('a small report', () => {
   beforeEach(async () => {
@@ -45,7 +37,7 @@ describe('a small report', () => {
   ] as const)('ends on %s with %s', async (platform, title) => {
     dependencies.mailComposer.platform = platform;
 
-    await sendMail();
+    await sendMail(dependencies);
 
     expect(screen.getByText(title)).toBeOnTheScreen();
   });
@@ -63,7 +55,7 @@ describe('a small report', () => {
 
   test('can go to the share sheet after the mail was cancelled', async () => {
     dependencies.mailComposer.userAction = 'cancelled';
-    await sendMail();
+    await sendMail(dependencies);
 
     await pressControl('ほかの方法で共有');
 
@@ -73,18 +65,18 @@ describe('a small report', () => {
   describe('with a missing photo file', () => {
     beforeEach(async () => {
       await dependencies.fileStore.clearDirectory('photos');
-      await sendMail();
+      await sendMail(dependencies);
     });
 
     test('tells the user before any mail opens', () => {
       expect(screen.getByText('写真1枚が見つかりません')).toBeOnTheScreen();
-      expect(listAttachmentNames()).toEqual([]);
+      expect(listAttachmentNames(dependencies)).toEqual([]);
     });
 
     test('is sent once the user agrees', async () => {
       await pressControl('その写真なしで送る');
 
-      expect(listAttachmentNames()).toHaveLength(1);
+      expect(listAttachmentNames(dependencies)).toHaveLength(1);
     });
 
     test('gives the number of missing photos after the hand-off', async () => {
@@ -97,7 +89,7 @@ describe('a small report', () => {
   test('names a render failure', async () => {
     dependencies.pdfRenderer.error = new Error('Render failed');
 
-    await sendMail();
+    await sendMail(dependencies);
 
     expect(screen.getByText('PDFを作れませんでした')).toBeOnTheScreen();
   });
@@ -105,7 +97,7 @@ describe('a small report', () => {
   test('names a full disk', async () => {
     dependencies.fileStore.availableBytes = 0;
 
-    await sendMail();
+    await sendMail(dependencies);
 
     expect(screen.getByText('端末の空き容量が足りません')).toBeOnTheScreen();
   });
@@ -114,7 +106,7 @@ describe('a small report', () => {
     dependencies.mailComposer.hasAccount = false;
     dependencies.shareSheet.error = new Error('Cannot present');
 
-    await sendMail();
+    await sendMail(dependencies);
 
     expect(screen.getByText('送る画面を開けませんでした')).toBeOnTheScreen();
   });
@@ -124,7 +116,7 @@ describe('a small report', () => {
 
     beforeEach(async () => {
       resumeRendering = dependencies.pdfRenderer.pauseRendering();
-      await sendMail();
+      await sendMail(dependencies);
     });
 
     async function finishRender(): Promise<void> {
@@ -150,7 +142,7 @@ describe('a small report', () => {
       await pressControl(name);
       await finishRender();
 
-      expect(listAttachmentNames()).toEqual([]);
+      expect(listAttachmentNames(dependencies)).toEqual([]);
       expect(listCachedFiles(dependencies)).toEqual([]);
     });
   });

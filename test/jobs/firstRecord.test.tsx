@@ -1,6 +1,5 @@
 import { createFakeDependencies } from '../fakes';
-import { findControl, renderApp } from '../support';
-import { pressControls } from '../support/recordForm';
+import { findControl, pressControls, renderApp } from '../support';
 
 it('goes from the first launch to a listed record, by control names only', async () => {
   const dependencies = await createFakeDependencies();

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeDependencies } from '../fakes';
-import { findControl, pressControl, renderApp } from '../support';
+import { findControl, pressControl, pressControls, renderApp } from '../support';
 import { addDressingType } from '../support/recordBuilders';
-import { pressControls } from '../support/recordForm';
 
 it('saves a record with a photo and two dressing types, by control names only', async () => {
   const dependencies = await createFakeDependencies();

@@ -1,7 +1,6 @@
 import { createFakeDependencies } from '../fakes';
-import { findControl, pressControl, queryControl, renderApp } from '../support';
+import { findControl, pressControl, pressControls, queryControl, renderApp } from '../support';
 import { addDressingType } from '../support/recordBuilders';
-import { pressControls } from '../support/recordForm';
 
 it('restocks a low type from the notice on Home, by control names only', async () => {
   const dependencies = await createFakeDependencies();

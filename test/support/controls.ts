@@ -56,3 +56,11 @@ export async function typeText(label: string, text: string): Promise<void> {
   fireEvent(field, 'blur');
   await flushUpdates();
 }
+
+export async function pressControls(...names: string[]): Promise<void> {
+  for (const name of names) await pressControl(name);
+}
+
+export async function readHint(controlName: string): Promise<string> {
+  return (await findControl(controlName)).props.accessibilityHint;
+}

@@ -1,3 +1,10 @@
-export { findControl, pressControl, queryControl, typeText } from './controls';
+export {
+  findControl,
+  pressControl,
+  pressControls,
+  queryControl,
+  readHint,
+  typeText,
+} from './controls';
 export { renderApp, restartApp } from './renderApp';
 export { advanceTime, flushUpdates } from './timers';

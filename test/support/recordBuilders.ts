@@ -16,6 +16,7 @@ import type { CareRecord, RecordInput } from '../../src/types/record';
 import type { LocalDate, ZonedTime } from '../../src/types/time';
 import type { FakeDependencies } from '../fakes';
 import type { PhotoDescription } from '../fakes/photoPicker';
+import { buildWallTime } from './reminderBuilders';
 
 /** Returns the instant at which the clock's time zone shows `time` (`HH:mm`) on `localDate`. */
 export function buildZonedTime(
@@ -23,8 +24,7 @@ export function buildZonedTime(
   localDate: LocalDate,
   time = '09:00',
 ): ZonedTime {
-  const [hour = 0, minute = 0] = time.split(':').map(Number);
-  return resolveWallTime({ localDate, minuteOfDay: hour * 60 + minute }, clock);
+  return resolveWallTime(buildWallTime(localDate, time), clock);
 }
 
 /** Defaults to the left hand with pain 2, at the clock's current time. */

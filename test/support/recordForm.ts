@@ -6,10 +6,6 @@ import type { FakeDependencies } from '../fakes';
 import { pressControl } from './controls';
 import { renderApp } from './renderApp';
 
-export async function pressControls(...names: string[]): Promise<void> {
-  for (const name of names) await pressControl(name);
-}
-
 export async function openNewRecordForm(dependencies: FakeDependencies): Promise<void> {
   await renderApp({ dependencies });
   await pressControl('新しい記録');

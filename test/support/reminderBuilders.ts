@@ -1,3 +1,4 @@
+import { insertReminder } from '../../src/database/reminders';
 import type { AppDependencies } from '../../src/services/dependencies';
 import { getReminderOverview } from '../../src/services/getReminderOverview';
 import { saveReminder } from '../../src/services/reminders';
@@ -46,4 +47,13 @@ export function listPendingTimes({ reminderScheduler, clock }: FakeDependencies)
     const wallDate = new Date(fireAt + clock.getUtcOffsetMinutes(fireAt) * 60_000);
     return wallDate.toISOString().slice(0, 16).replace('T', ' ');
   });
+}
+
+/** Stores a clinic visit at 10:30 on `localDate`, with no lead time, and does not sync it. */
+export function addClinicVisit(
+  { database }: AppDependencies,
+  localDate: LocalDate,
+): Promise<number> {
+  const input = buildReminderInput({ dueAt: buildWallTime(localDate, '10:30'), leadMinutes: 0 });
+  return database.write((sql) => insertReminder(sql, input));
 }

@@ -65,3 +65,7 @@ export async function addLargeRecords(
 export function listCachedFiles({ fileStore }: FakeDependencies): string[] {
   return [...fileStore.files.keys()].filter((key) => !key.startsWith('photos/'));
 }
+
+export function listAttachmentNames({ mailComposer }: FakeDependencies): string[] {
+  return mailComposer.composedMails.map((mail) => mail.attachment.name);
+}
