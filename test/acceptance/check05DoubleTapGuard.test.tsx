@@ -47,7 +47,7 @@ test('two taps in one frame log one dose', async () => {
   expect(await readAllDoses(dependencies)).toHaveLength(1);
 });
 
-test('the guard holds across a restart', async () => {
+test('a duplicate is detected after a restart', async () => {
   const dependencies = await renderApp({ dependencies: await createPartnerDependencies() });
   await pressControl('投与を記録');
   await advanceTime(dependencies, 30_000);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** The app's queries run on the main thread, so counting frames holds up under CPU load. */
+/** The app's queries run on the main thread, so a frame count is reliable under CPU load. */
 const STABLE_FRAME_COUNT = 6;
 
 /** Waits until fonts and images have loaded and the DOM has stopped changing. */

@@ -88,7 +88,7 @@ describe('the database queue', () => {
 });
 
 describe('createSnapshot', () => {
-  it('writes a copy that later changes do not reach', async () => {
+  it('writes a copy that is unaffected by later writes', async () => {
     const { database } = await createFakeDependencies();
     await database.write((sql) => updateSettings(sql, { theme: 'dark' }));
 

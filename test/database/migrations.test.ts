@@ -20,7 +20,7 @@ describe('runMigrations', () => {
     await expect(runMigrations(sql, SCHEMA_VERSION)).resolves.toBeUndefined();
   });
 
-  it('leaves no table and no version behind when it runs out of space', async () => {
+  it('rolls back the tables and the version on SQLITE_FULL', async () => {
     const sql = await createFakeDevice().sqliteDriver.openMainDatabase();
     await sql.execute('PRAGMA max_page_count = 5');
 

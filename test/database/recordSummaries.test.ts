@@ -78,7 +78,7 @@ describe('paging', () => {
     expect((await readPage({})).nextCursor).toBeNull();
   });
 
-  it('sorts by local date before instant, so that a day stays together after a flight', async () => {
+  it('sorts by local date before instant, so that a day is contiguous after a time zone change', async () => {
     dependencies.clock.setTime('2027-03-10T08:00:00+09:00');
     const tokyoId = await addRecord(dependencies);
     dependencies.clock.setTimeZone('Pacific/Honolulu');

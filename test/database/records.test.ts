@@ -24,7 +24,7 @@ it('readRecord returns null for an unknown id', async () => {
   expect(await dependencies.database.read((sql) => readRecord(sql, 99))).toBeNull();
 });
 
-it('readLatestRecord goes by recorded time, not by the order of saving', async () => {
+it('readLatestRecord orders by recordedAt, not by insertion order', async () => {
   const latestId = await addRecordAt('2027-01-10', '08:00');
   await addRecordAt('2027-01-09', '20:00');
 

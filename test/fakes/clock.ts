@@ -12,7 +12,7 @@ function createOffsetFormat(timeZone: string): Intl.DateTimeFormat {
   return new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' });
 }
 
-/** A clock that stands still at 2027-01-10 20:15 in Tokyo until it is moved. */
+/** A clock that is fixed at 2027-01-10 20:15 in Tokyo until it is set or advanced. */
 export function createFakeClock(): FakeClock {
   let currentTime = Date.parse('2027-01-10T20:15:00+09:00');
   let offsetFormat = createOffsetFormat('Asia/Tokyo');

@@ -13,7 +13,7 @@ import {
 } from '../support';
 import { addDataOfEveryKind, hasPrivateText, listRemainingData } from '../support/deletionFixtures';
 
-/** Long enough for the photo cleanup, which waits for the first screen to settle. */
+/** Long enough for the photo cleanup, which runs on a timer after launch. */
 const LAUNCH_CLEANUP_MS = 10_000;
 
 let dependencies: FakeDependencies;
@@ -49,7 +49,7 @@ it('starts empty on Home after onboarding again', async () => {
   expect(queryControl('戻る')).toBeNull();
 });
 
-it('says so when files remain', async () => {
+it('reports an incomplete deletion when files remain', async () => {
   jest.spyOn(dependencies.fileStore, 'clearDirectory').mockRejectedValueOnce(new Error('EIO'));
 
   await confirmDeletion();

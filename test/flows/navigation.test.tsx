@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { findControl, renderApp } from '../support';
 
-it('explains an unknown route and offers the way home', async () => {
+it('an unknown route shows the not-found state with a button to Home', async () => {
   await renderApp({ initialUrl: '/no-such-route' });
 
   expect(screen.getByText('ページが見つかりません')).toBeOnTheScreen();

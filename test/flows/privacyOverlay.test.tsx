@@ -7,13 +7,13 @@ async function renderAfterStatuses(...statuses) {
   for (const status of statuses) await act(async () => appState.setStatus(status));
 }
 
-test('the screen stays covered after iOS moves the inactive app to the background', async () => {
+test('the overlay stays after iOS moves the inactive app to the background', async () => {
   await renderAfterStatuses('inactive', 'background');
 
   expect(screen.getByText('てあて日和')).toBeVisible();
 });
 
-test('the cover is removed when the app is active again', async () => {
+test('the overlay is removed when the app is active again', async () => {
   await renderAfterStatuses('inactive', 'background', 'active');
 
   expect(screen.queryByText('てあて日和')).toBeNull();

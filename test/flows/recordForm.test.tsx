@@ -101,7 +101,7 @@ describe('saving', () => {
     expect(screen.getByText('0 / 6枚')).toBeOnTheScreen();
   });
 
-  it('says so when the record to edit does not exist', async () => {
+  it('shows the not-found state for an unknown recordId', async () => {
     await renderApp({ dependencies, initialUrl: '/record-form?recordId=9' });
 
     expect(screen.getByText('この記録は見つかりません')).toBeOnTheScreen();
@@ -120,7 +120,7 @@ describe('date and time', () => {
     expect(record.recordedAt).toEqual(buildZonedTime(dependencies, '2027-01-10', '20:55'));
   });
 
-  it('keeps a date that was set by hand after 保存して次へ', async () => {
+  it('keeps a date that was set manually after 保存して次へ', async () => {
     await openNewRecordForm(dependencies);
     await pressControls('日時を変える', '前の日', '決定', '左手', '痛み1', '保存して次へ');
     await advanceTime(dependencies, DOUBLE_TAP_INTERVAL_MS);
@@ -134,7 +134,7 @@ describe('date and time', () => {
     ]);
   });
 
-  it('keeps the stored offset when an edit in another time zone leaves the time alone', async () => {
+  it('keeps the stored offset when an edit in another time zone does not change the time', async () => {
     const recordedAt = buildZonedTime(dependencies, '2027-01-10', '08:00');
     const recordId = await addRecord(dependencies, { recordedAt });
     dependencies.clock.setTimeZone('Pacific/Honolulu');

@@ -123,7 +123,7 @@ describe('leaving', () => {
   });
 });
 
-it('does not save an unfinished draft when a double tap on 続きから書く lands on 保存', async () => {
+it('does not save an unfinished draft when a double tap on 続きから書く also presses 保存', async () => {
   await openNewRecordForm(dependencies);
   await pressControls('左手', '痛み2', '戻る', '下書きを残す', '新しい記録');
 

@@ -67,7 +67,7 @@ test('search keeps only records whose note has the word', async () => {
   expect(queryControl(KNEE_ROW)).toBeNull();
 });
 
-test('a filter with no match says so', async () => {
+test('a filter with no match shows the empty state', async () => {
   await renderListWithTwoRecords();
 
   await pressControl('痛みで絞る');

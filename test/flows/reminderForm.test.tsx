@@ -4,7 +4,7 @@ import { createFakeDependencies, type FakeDependencies } from '../fakes';
 import { findControl, pressControl, renderApp, typeText } from '../support';
 import { addReminder, listPendingTimes, listUpcomingStates } from '../support/reminderBuilders';
 
-// The clock stands at 2027-01-10 20:15 in Tokyo, and a new reminder is due at 10:00 the next day.
+// The clock is fixed at 2027-01-10 20:15 in Tokyo, and a new reminder is due at 10:00 the next day.
 let dependencies: FakeDependencies;
 
 beforeEach(async () => {

@@ -12,7 +12,7 @@ import {
 } from '../support';
 import { addReminder, buildWallTime, listPendingTimes } from '../support/reminderBuilders';
 
-// The clock stands at 2027-01-10 20:15 in Tokyo.
+// The clock is fixed at 2027-01-10 20:15 in Tokyo.
 let dependencies: FakeDependencies;
 
 beforeEach(async () => {

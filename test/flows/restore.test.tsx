@@ -27,7 +27,7 @@ async function confirmRestore(): Promise<void> {
   await pressControl('置き換える');
 }
 
-it('restores from onboarding and opens Home with no way back', async () => {
+it('restores from onboarding and opens Home with an empty back stack', async () => {
   const { filePicker } = await renderApp({ skipOnboarding: false });
   filePicker.selectedBytes = backupBytes;
   await pressControl('バックアップから復元');

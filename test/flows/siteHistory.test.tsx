@@ -62,7 +62,7 @@ test('the picker does not offer the photo of the other slot', async () => {
   expect(queryControl('1月10日')).toBeNull();
 });
 
-test('the picker of a site with no photo says so', async () => {
+test('the picker of a site with no photo shows the empty state', async () => {
   await renderApp({ initialUrl: '/sites/left_knee/pick-photo?slot=older' });
 
   expect(await screen.findByText('まだ写真がありません')).toBeVisible();

@@ -48,7 +48,7 @@ describe('logDose', () => {
     expect(ids).toEqual([expect.any(Number), null]);
   });
 
-  test('guards across midnight', async () => {
+  test('detects a duplicate across midnight', async () => {
     dependencies.clock.setTime('2027-01-10T23:59:50+09:00');
     await logDose(dependencies, GUARDED);
     dependencies.clock.advanceTime(20_000);

@@ -8,7 +8,7 @@ import { addReminder, buildWallTime } from '../support/reminderBuilders';
 
 const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
 
-// The clock stands at 2027-01-10 20:15 in Tokyo.
+// The clock is fixed at 2027-01-10 20:15 in Tokyo.
 let dependencies: FakeDependencies;
 
 beforeEach(async () => {

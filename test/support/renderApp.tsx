@@ -11,7 +11,7 @@ import { flushUpdates } from './timers';
 interface RenderAppOptions {
   dependencies?: FakeDependencies;
   initialUrl?: string;
-  /** Pass false to leave the stored setting alone, which on a new device shows onboarding. */
+  /** Pass false to keep the stored setting, which on a new device shows onboarding. */
   skipOnboarding?: boolean;
 }
 
