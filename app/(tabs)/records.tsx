@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecordFilterBar } from '../../src/components/records/RecordFilterBar';
-import { Timeline } from '../../src/components/records/Timeline';
+import { Timeline, type TimelineRef } from '../../src/components/records/Timeline';
 import { Button } from '../../src/components/ui/Button';
 import { CardRow } from '../../src/components/ui/CardRow';
 import { EmptyState } from '../../src/components/ui/EmptyState';
@@ -29,6 +29,16 @@ export default function RecordListScreen(): ReactElement {
     [query.data, today],
   );
 
+  const timelineRef = useRef<TimelineRef>(null);
+  const isFocused = useIsFocused();
+  const scrolledResetCountRef = useRef(resetCount);
+  // A list that another screen covers may not scroll, so this waits for the focus.
+  useEffect(() => {
+    if (!isFocused || scrolledResetCountRef.current === resetCount) return;
+    scrolledResetCountRef.current = resetCount;
+    timelineRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isFocused, resetCount]);
+
   const emptyState = (
     <ScrollContent>
       <EmptyState
@@ -49,7 +59,7 @@ export default function RecordListScreen(): ReactElement {
         icon="body-outline"
         onPress={() => router.navigate('/sites')}
       />
-      <RecordFilterBar filter={filter} />
+      <RecordFilterBar key={resetCount} filter={filter} />
       {rows.length === 0 && (
         <EmptyState
           icon="search-outline"
@@ -78,7 +88,7 @@ export default function RecordListScreen(): ReactElement {
       <QueryContent query={query} skeletonHeights={[70, 48, 94, 94, 94]}>
         {() =>
           hasRecords ? (
-            <Timeline key={resetCount} rows={rows} query={query} header={header} />
+            <Timeline ref={timelineRef} rows={rows} query={query} header={header} />
           ) : (
             emptyState
           )

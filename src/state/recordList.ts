@@ -7,7 +7,7 @@ import { createResettableStore } from './stores';
 
 export const EMPTY_FILTER: RecordFilter = { bodySite: null, painLevel: null, searchText: '' };
 
-/** `resetCount` is the list's React key, so a reset also clears its scroll offset and search field. */
+/** A change of `resetCount` makes the list scroll to the top and close its search field. */
 export const useRecordListStore = createResettableStore({ filter: EMPTY_FILTER, resetCount: 0 });
 
 export function updateRecordFilter(changes: Partial<RecordFilter>): void {

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +14,10 @@ import { TimelineRowView } from './TimelineRowView';
 /** Lets the last row scroll clear of a floating button and a toast. */
 const BOTTOM_PADDING = 96;
 
+export type TimelineRef = FlashListRef<TimelineRow>;
+
 interface TimelineProps {
+  ref?: Ref<TimelineRef>;
   rows: readonly TimelineRow[];
   /** The paged query that `rows` were built from. */
   query: Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isError' | 'fetchNextPage'>;
@@ -26,6 +29,7 @@ interface TimelineProps {
 
 /** A virtualised list of records or photos that loads the next page as its end comes near. */
 export function Timeline({
+  ref,
   rows,
   query,
   header,
@@ -38,14 +42,21 @@ export function Timeline({
     void query.fetchNextPage({ cancelRefetch: false });
   }
 
+  // FlashList renders every mounted row again when this function changes.
+  const renderRow = useCallback(
+    ({ item }: ListRenderItemInfo<TimelineRow>) => (
+      <TimelineRowView row={item} selectedPhotoId={selectedPhotoId} onPhotoPress={onPhotoPress} />
+    ),
+    [selectedPhotoId, onPhotoPress],
+  );
+
   return (
     <FlashList
+      ref={ref}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      renderItem={({ item }) => (
-        <TimelineRowView row={item} selectedPhotoId={selectedPhotoId} onPhotoPress={onPhotoPress} />
-      )}
+      renderItem={renderRow}
       onEndReached={query.hasNextPage && !query.isError ? loadNextPage : undefined}
       onEndReachedThreshold={1.5}
       // Otherwise a record added at the top would be scrolled out of view.
