@@ -18,6 +18,8 @@ export function hideToast(toast: Toast): void {
 /** Shows `toast` for five seconds in place of any other, and announces it to screen readers. */
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
-  AccessibilityInfo.announceForAccessibility(toast.message);
+  AccessibilityInfo.announceForAccessibility(
+    [toast.message, toast.action?.label].filter(Boolean).join(' '),
+  );
   setTimeout(() => hideToast(toast), TOAST_DURATION_MS);
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { RecountFormSchema } from '../../domain/dressingForm';
 import { formatDressingCount, formatDressingName } from '../../domain/labels';
@@ -45,7 +46,11 @@ export function RecountDialog({ type, onClose }: RecountDialogProps): ReactEleme
       showToast({ message: t('dressings.recount.saved', { amount }) });
       onClose();
     },
-    (error) => setFailure(describeError(error)),
+    (error) => {
+      const description = describeError(error);
+      setFailure(description);
+      AccessibilityInfo.announceForAccessibility(description.title);
+    },
   );
 
   return (

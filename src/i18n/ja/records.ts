@@ -8,7 +8,7 @@ export const records = {
     filterByPain: '痛みで絞る',
     search: '検索',
     searchField: 'メモの言葉',
-    searchPlaceholder: '例：お風呂、水ぶくれ',
+    searchPlaceholder: '例：水ぶくれ',
     allPainLevels: 'すべての痛み',
     clearFilter: '絞り込みをやめる',
     emptyTitle: 'まだ記録がありません',

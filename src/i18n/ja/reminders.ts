@@ -52,7 +52,7 @@ export const reminders = {
     editTitle: '予定を編集',
     notFound: '予定が見つかりません',
     name: '予定の名前',
-    namePlaceholder: '入力するか、下から選べます',
+    namePlaceholder: '例：歯科の受診',
     suggestions: { clinic: '皮膚科の受診', dressing: '入浴と交換', other: '被覆材の注文' },
     kind: '種類',
     dueAt: '日時',
